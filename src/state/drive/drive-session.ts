@@ -1,0 +1,84 @@
+import { proxy } from 'valtio/vanilla';
+
+import type { DriveConfig, DriveDisplay } from '../../domain/drive/drive-display';
+import { createDrivePipeline } from '../../domain/drive/drive-pipeline';
+import type { Downshift } from '../../domain/practice/downshift';
+import type { LiveSample } from '../../domain/sampling/live-sample';
+import type { ConnectionStatus } from '../../elm327/connection-status';
+
+const STALE_TIMEOUT_MS = 1000;
+
+interface LiveValues extends DriveDisplay {
+  rpm: number | null;
+  speedKmh: number | null;
+  latencyMs: number | null;
+}
+
+export interface DriveState extends LiveValues {
+  connection: ConnectionStatus['phase'] | 'scanning';
+  accelG: number;
+  peakPosG: number;
+  peakNegG: number;
+}
+
+const EMPTY_LIVE_VALUES: LiveValues = {
+  gear: null,
+  isNeutral: false,
+  revTargetGear: null,
+  revTargetRpm: null,
+  revDelta: null,
+  rpm: null,
+  speedKmh: null,
+  latencyMs: null,
+};
+
+export interface DriveSession {
+  state: DriveState;
+  addSample(sample: LiveSample): void;
+  setConnection(connection: DriveState['connection']): void;
+  /** Blanks the display and cancels the session's timer. */
+  stop(): void;
+}
+
+/** Keeps a `DriveState` current. Drive, Demo and the headless commands all run this. */
+export function createDriveSession(
+  config: DriveConfig,
+  onDownshift: (downshift: Downshift) => void,
+): DriveSession {
+  const state = proxy<DriveState>({
+    ...EMPTY_LIVE_VALUES,
+    connection: 'idle',
+    accelG: 0,
+    peakPosG: 0,
+    peakNegG: 0,
+  });
+  let pipeline = createDrivePipeline(config);
+  let staleTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function clearLiveValues(): void {
+    clearTimeout(staleTimer);
+    Object.assign(state, EMPTY_LIVE_VALUES);
+  }
+
+  return {
+    state,
+    addSample(sample) {
+      const { display, downshift } = pipeline.addSample(sample);
+      Object.assign(state, display, {
+        rpm: sample.rpm,
+        speedKmh: sample.reportedSpeedKmh,
+        latencyMs: sample.latencyMs,
+      });
+      clearTimeout(staleTimer);
+      staleTimer = setTimeout(clearLiveValues, STALE_TIMEOUT_MS);
+      if (downshift) onDownshift(downshift);
+    },
+    setConnection(connection) {
+      state.connection = connection;
+      if (connection === 'ready') return;
+      clearLiveValues();
+      pipeline = createDrivePipeline(config);
+    },
+    stop: clearLiveValues,
+  };
+}
