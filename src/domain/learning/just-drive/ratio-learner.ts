@@ -1,0 +1,60 @@
+import { sort } from 'd3-array';
+
+import type { LiveSample } from '../../sampling/live-sample';
+import { createRatioMeter } from '../measurement/ratio-meter';
+import { findOrderConflict, listBlankGears, type RatioTable } from '../ratio-table';
+import { numberClusters } from './gear-numbering';
+
+/** A briefer ratio helps to number the others, but is too rough to be stored. */
+const MIN_REPORTED_DURATION_MS = 2500;
+
+export interface AmbiguousRatio {
+  rpmPerKmh: number;
+  /** The blank gears that it could take with all ratios in order; never empty. */
+  possibleGears: readonly number[];
+}
+
+export interface LearningResult {
+  /** The stored ratios, unchanged, and those learned for the other gears. */
+  rpmPerKmh: RatioTable;
+  /** Ratios that are gears but could not be numbered, shortest gear first. */
+  ambiguousRatios: readonly AmbiguousRatio[];
+}
+
+export interface RatioLearner {
+  /** Returns true if the result may have changed. */
+  addSample(sample: LiveSample): boolean;
+  /** Fixes the number of an ambiguous ratio, which may settle others. */
+  assignGear(gear: number, rpmPerKmh: number): void;
+  getResult(): LearningResult;
+}
+
+/** Learns the blank gears of `storedRatios` from ordinary driving, in constant memory. */
+export function createRatioLearner(storedRatios: RatioTable): RatioLearner {
+  const meter = createRatioMeter();
+  const fixedRatios = [...storedRatios];
+
+  return {
+    addSample: meter.addSample,
+    assignGear(gear, rpmPerKmh) {
+      fixedRatios[gear - 1] = rpmPerKmh;
+    },
+    getResult() {
+      const ratios = [...fixedRatios];
+      const unnumberedRatios: number[] = [];
+      for (const { cluster, gear } of numberClusters(meter.clusters, fixedRatios)) {
+        if (cluster.durationMs < MIN_REPORTED_DURATION_MS) continue;
+        if (gear === null) unnumberedRatios.push(cluster.rpmPerKmh);
+        else ratios[gear - 1] = cluster.rpmPerKmh;
+      }
+      const ambiguousRatios = sort(unnumberedRatios, (rpmPerKmh) => -rpmPerKmh)
+        .map((rpmPerKmh) => ({ rpmPerKmh, possibleGears: listPossibleGears(ratios, rpmPerKmh) }))
+        .filter(({ possibleGears }) => possibleGears.length > 0);
+      return { rpmPerKmh: ratios, ambiguousRatios };
+    },
+  };
+}
+
+function listPossibleGears(ratios: RatioTable, rpmPerKmh: number): number[] {
+  return listBlankGears(ratios).filter((gear) => !findOrderConflict(ratios, { gear, rpmPerKmh }));
+}

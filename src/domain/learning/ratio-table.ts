@@ -1,0 +1,31 @@
+import { isSameGear } from './same-gear';
+
+/** Each gear's rpm per km/h at index `gear - 1`, or null if unknown. Its length is the gear count. */
+export type RatioTable = readonly (number | null)[];
+
+export interface NumberedRatio {
+  gear: number;
+  rpmPerKmh: number;
+}
+
+export function listKnownRatios(table: RatioTable): NumberedRatio[] {
+  return table.flatMap((rpmPerKmh, index) =>
+    rpmPerKmh === null ? [] : [{ gear: index + 1, rpmPerKmh }],
+  );
+}
+
+export function listBlankGears(table: RatioTable): number[] {
+  return table.flatMap((rpmPerKmh, index) => (rpmPerKmh === null ? [index + 1] : []));
+}
+
+/** Returns a known ratio that `ratio` would be out of order with: ratios fall as gears rise. */
+export function findOrderConflict(
+  table: RatioTable,
+  { gear, rpmPerKmh }: NumberedRatio,
+): NumberedRatio | undefined {
+  return listKnownRatios(table).find((known) => {
+    if (known.gear === gear) return false;
+    const isInOrder = known.gear < gear ? known.rpmPerKmh > rpmPerKmh : known.rpmPerKmh < rpmPerKmh;
+    return !isInOrder || isSameGear(known.rpmPerKmh, rpmPerKmh);
+  });
+}
