@@ -1,9 +1,16 @@
+import { createGearEstimator } from '../gear/gear-estimator';
+import { createNeutralDetector } from '../gear/neutral-detector';
 import type { Downshift } from '../practice/downshift';
+import { createDownshiftDetector } from '../practice/scoring/downshift-detector';
+import { createEngagedGearTracker } from '../rev-match/engaged-gear';
+import { getRevTarget } from '../rev-match/rev-target';
 import type { LiveSample } from '../sampling/live-sample';
 import type { DriveConfig, DriveDisplay } from './drive-display';
 
-const MIN_ESTIMATION_SPEED_KMH = 5;
-const MIN_TARGET_SPEED_KMH = 10;
+/** Applies when the vehicle has no `idleRpm`. */
+const TYPICAL_IDLE_RPM = 850;
+/** Covers the longest trend, 500 ms, at up to 40 samples per second. */
+const HISTORY_LENGTH = 21;
 
 export interface DriveUpdate {
   display: DriveDisplay;
@@ -17,28 +24,27 @@ export interface DrivePipeline {
 
 /** Turns samples into what Drive displays. Create a new one after a lost connection. */
 export function createDrivePipeline(config: DriveConfig): DrivePipeline {
-  let lastGear = 0;
+  const idleRpm = config.idleRpm ?? TYPICAL_IDLE_RPM;
+  const gearEstimator = createGearEstimator(config.gearRatios, idleRpm);
+  const neutralDetector = createNeutralDetector(idleRpm);
+  const engagedGearTracker = createEngagedGearTracker();
+  const downshiftDetector = createDownshiftDetector(config);
+  const history: LiveSample[] = [];
 
   return {
-    addSample({ rpm, speedKmh }) {
-      const isNeutral = speedKmh < MIN_ESTIMATION_SPEED_KMH;
-      const match = config.gearRatios.find(
-        ({ rpmPerKmh, windowPct }) => Math.abs(rpm / speedKmh / rpmPerKmh - 1) <= windowPct / 100,
-      );
-      const gear = isNeutral ? null : (match?.gear ?? null);
-      lastGear = gear ?? lastGear;
-      const lower = config.gearRatios.find((ratio) => ratio.gear === lastGear - 1);
-      const targetRpm = speedKmh * (lower?.rpmPerKmh ?? Infinity);
-      const hasTarget = speedKmh >= MIN_TARGET_SPEED_KMH && targetRpm <= config.maxTargetRpm;
+    addSample(sample) {
+      history.push(sample);
+      if (history.length > HISTORY_LENGTH) history.shift();
+
+      const estimate = gearEstimator.addSample(sample, history);
+      const { engagedGear, targetGear } = engagedGearTracker.addSample(sample, estimate);
       return {
         display: {
-          gear,
-          isNeutral,
-          revTargetGear: hasTarget ? lastGear - 1 : null,
-          revTargetRpm: hasTarget ? targetRpm : null,
-          revDelta: hasTarget ? rpm - targetRpm : null,
+          gear: estimate.gear,
+          isNeutral: neutralDetector.addSample(sample),
+          ...getRevTarget(sample, history, targetGear, config),
         },
-        downshift: null,
+        downshift: downshiftDetector.addSample(sample, engagedGear),
       };
     },
   };

@@ -21,3 +21,11 @@ export interface LiveSample {
   accelG: number;
   latencyMs: number;
 }
+
+/** An adapter that takes one PID per request needs three: RPM, speed and throttle. */
+const MAX_REQUESTS_PER_SAMPLE = 3;
+
+/** Returns the longest time between two samples on a working link with this sample's latency. */
+export function getMaxSampleIntervalMs(sample: LiveSample): number {
+  return MAX_REQUESTS_PER_SAMPLE * sample.latencyMs;
+}

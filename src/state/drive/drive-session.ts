@@ -3,10 +3,11 @@ import { proxy } from 'valtio/vanilla';
 import type { DriveConfig, DriveDisplay } from '../../domain/drive/drive-display';
 import { createDrivePipeline } from '../../domain/drive/drive-pipeline';
 import type { Downshift } from '../../domain/practice/downshift';
-import type { LiveSample } from '../../domain/sampling/live-sample';
+import { getMaxSampleIntervalMs, type LiveSample } from '../../domain/sampling/live-sample';
 import type { ConnectionStatus } from '../../elm327/connection-status';
 
-const STALE_TIMEOUT_MS = 1000;
+/** The display is blanked when the next sample is this much later than the link's rate implies. */
+const STALE_MARGIN_MS = 300;
 
 interface LiveValues extends DriveDisplay {
   rpm: number | null;
@@ -36,7 +37,7 @@ export interface DriveSession {
   state: DriveState;
   addSample(sample: LiveSample): void;
   setConnection(connection: DriveState['connection']): void;
-  /** Blanks the display and cancels the session's timer. */
+  /** Blanks the display, forgets the gear and cancels the session's timer. */
   stop(): void;
 }
 
@@ -60,6 +61,11 @@ export function createDriveSession(
     Object.assign(state, EMPTY_LIVE_VALUES);
   }
 
+  function resetSession(): void {
+    clearLiveValues();
+    pipeline = createDrivePipeline(config);
+  }
+
   return {
     state,
     addSample(sample) {
@@ -70,15 +76,13 @@ export function createDriveSession(
         latencyMs: sample.latencyMs,
       });
       clearTimeout(staleTimer);
-      staleTimer = setTimeout(clearLiveValues, STALE_TIMEOUT_MS);
+      staleTimer = setTimeout(clearLiveValues, getMaxSampleIntervalMs(sample) + STALE_MARGIN_MS);
       if (downshift) onDownshift(downshift);
     },
     setConnection(connection) {
       state.connection = connection;
-      if (connection === 'ready') return;
-      clearLiveValues();
-      pipeline = createDrivePipeline(config);
+      if (connection !== 'ready') resetSession();
     },
-    stop: clearLiveValues,
+    stop: resetSession,
   };
 }
