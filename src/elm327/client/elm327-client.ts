@@ -1,0 +1,125 @@
+import { waitForDelay } from '../../ble/delay';
+import type { SerialChannel } from '../../ble/serial-channel';
+import type { ObdReading } from '../../domain/sampling/live-sample';
+import { Elm327Error } from '../elm327-error';
+import { findErrorText } from '../parsing/error-text';
+import { parsePidResponse, type PidResponseError } from '../parsing/pid-response';
+import type { PidRequest } from '../pid-request';
+import { createElm327Transport, type Exchange, type ResponseParser } from './elm327-transport';
+import type { TrafficLog } from './traffic-log';
+
+/** `ATZ` takes up to 1.2 s, and one clone waits 1 s for ECUs until `ATST` is set. */
+const SETUP_TIMEOUT_MS = 3000;
+const COMMAND_ATTEMPT_COUNT = 3;
+
+export type ReadError = PidResponseError | 'timeout';
+
+export type ReadResult =
+  { error: null; reading: ObdReading; addresses: string[] } | { error: ReadError };
+
+/**
+ * Calls must not overlap. They reject with a `BleError` once the link is closed, and with
+ * `adapter-reset` from an unexpected restart of the adapter until the next `reset`.
+ */
+export interface Elm327Client {
+  /** Sends `ATZ` and `ATE0`, and resolves to whether the adapter answered both. */
+  reset(): Promise<boolean>;
+  /** Sends an AT command, and resolves to the last line of its response, or null without one. */
+  sendCommand(command: string): Promise<string | null>;
+  readPids(request: PidRequest, timeoutMs?: number): Promise<ReadResult>;
+  /** Sets the pause before each later `readPids`. */
+  setRequestGap(gapMs: number): void;
+  close(): Promise<void>;
+}
+
+export function createElm327Client(channel: SerialChannel, trafficLog: TrafficLog): Elm327Client {
+  const closeController = new AbortController();
+  let hasLostSettings = false;
+  /** False while the response to an earlier command may still arrive. */
+  let isSynchronised = false;
+  let requestGapMs = 0;
+
+  const transport = createElm327Transport(channel, trafficLog, (lines) => {
+    hasLostSettings ||= findErrorText(lines) === 'adapter-reset';
+  });
+
+  /**
+   * Responses arrive in order and no OBD response ends in `OK`, so everything up to the `OK` of a
+   * harmless command is stale. A busy adapter swallows the command, hence the further attempts.
+   */
+  async function synchronise(timeoutMs: number): Promise<boolean> {
+    for (let attempt = 0; attempt < COMMAND_ATTEMPT_COUNT; attempt++) {
+      const { error } = await transport.exchange('ATE0', timeoutMs, parseOkResponse);
+      if (error !== 'unreadable') return error === null;
+    }
+    return false;
+  }
+
+  async function exchangeInSequence<Result>(
+    command: string,
+    timeoutMs: number,
+    parseResponse: ResponseParser<Result>,
+  ): Promise<Exchange<Result>> {
+    isSynchronised ||= await synchronise(Math.min(timeoutMs, SETUP_TIMEOUT_MS));
+    if (hasLostSettings) {
+      throw new Elm327Error(
+        { code: 'adapter-reset' },
+        `ELM327 restarted before command=${command}`,
+      );
+    }
+    if (!isSynchronised) return { error: 'timeout' };
+    const exchange = await transport.exchange(command, timeoutMs, parseResponse);
+    isSynchronised = exchange.error === null;
+    return exchange;
+  }
+
+  return {
+    async reset() {
+      const { error } = await transport.exchange('ATZ', SETUP_TIMEOUT_MS, parseResetResponse);
+      isSynchronised = error === null && (await synchronise(SETUP_TIMEOUT_MS));
+      hasLostSettings = false;
+      return isSynchronised;
+    },
+    async sendCommand(command) {
+      for (let attempt = 0; attempt < COMMAND_ATTEMPT_COUNT; attempt++) {
+        const exchange = await exchangeInSequence(command, SETUP_TIMEOUT_MS, parseCommandResponse);
+        if (exchange.error === null) return exchange.result;
+      }
+      return null;
+    },
+    async readPids({ command, pids }, timeoutMs = SETUP_TIMEOUT_MS) {
+      if (requestGapMs > 0) await waitForDelay(requestGapMs, closeController.signal);
+      const exchange = await exchangeInSequence(command, timeoutMs, (lines) => {
+        const response = parsePidResponse(lines, pids);
+        return response.error === 'unreadable' || response.error === 'stopped' ? null : response;
+      });
+      if (exchange.error !== null) return exchange;
+      const { result, sentAtMs, latencyMs } = exchange;
+      if (result.error !== null) return result;
+      const reading = { t: sentAtMs + latencyMs / 2, latencyMs, ...result.values };
+      return { error: null, reading, addresses: result.addresses };
+    },
+    setRequestGap(gapMs) {
+      requestGapMs = gapMs;
+    },
+    close() {
+      closeController.abort();
+      transport.close();
+      return channel.close();
+    },
+  };
+}
+
+function parseOkResponse(lines: string[]): string | null {
+  return lines.find((line) => line.endsWith('OK')) ?? null;
+}
+
+/** Banners vary, so any text counts unless it shows that `ATZ` did not run. */
+function parseResetResponse(lines: string[]): string[] | null {
+  const errorText = findErrorText(lines);
+  return errorText === null || errorText === 'adapter-reset' ? lines : null;
+}
+
+function parseCommandResponse(lines: string[]): string | null {
+  return findErrorText(lines) === 'stopped' ? null : (lines.at(-1) ?? null);
+}

@@ -1,0 +1,51 @@
+import type { LiveSample } from '../../domain/sampling/live-sample';
+import { createSampleAssembler } from '../../domain/sampling/sample-assembler';
+import type { Elm327Client } from '../client/elm327-client';
+import { createFailureCounter } from '../client/failure-counter';
+import { Elm327Error } from '../elm327-error';
+import type { FormSelector } from './form-selector';
+import { listAllRequests, listSampleRequests } from './request-form';
+
+export const POLLING_TIMEOUT_MS = 1000;
+
+export interface Poller {
+  /**
+   * Makes one attempt at a sample, and resolves to null if it fails. Rejects with `no-response`
+   * once the failures since the last sample reach their limit.
+   */
+  pollSample(): Promise<LiveSample | null>;
+}
+
+export function createPoller(client: Elm327Client, formSelector: FormSelector): Poller {
+  const assembler = createSampleAssembler();
+  const failureCounter = createFailureCounter();
+  let hasThrottle = false;
+  let attemptIndex = 0;
+
+  return {
+    async pollSample() {
+      const form = formSelector.selectForm(failureCounter.getCount());
+      // Only the first sample needs throttle, so a failed throttle request waits for its next turn.
+      const requests = hasThrottle ? listSampleRequests(form, attemptIndex) : listAllRequests(form);
+      attemptIndex += 1;
+      let sample: LiveSample | null = null;
+
+      for (const request of requests) {
+        const result = await client.readPids(request, POLLING_TIMEOUT_MS);
+        if (result.error !== null) {
+          formSelector.recordFailure(form);
+          failureCounter.addFailure();
+          if (!failureCounter.isLimitReached()) return null;
+          const details = `command=${request.command}, error=${result.error}`;
+          throw new Elm327Error({ code: 'no-response' }, `Polling failed: ${details}`);
+        }
+        sample = assembler.addReading(result.reading) ?? sample;
+      }
+
+      formSelector.recordSuccess(form);
+      failureCounter.reset();
+      hasThrottle = true;
+      return sample;
+    },
+  };
+}

@@ -1,0 +1,50 @@
+import { BleError } from '../../ble/ble-error';
+import { waitForDelay } from '../../ble/delay';
+import type { InitialisationStep } from '../connection-status';
+import { hasElm327ErrorCode } from '../elm327-error';
+import { createPoller } from '../polling/poller';
+import { initialiseLink, restoreLink, type LinkConfig } from '../setup/initialisation';
+import type { AdapterLink } from './adapter-link';
+
+const FIRST_CONNECTION_ATTEMPT_COUNT = 3;
+const RECONNECTION_INTERVAL_MS = 2000;
+
+/** Starting the engine can restart the adapter or drop the link, so both get further attempts. */
+export async function connectFirstTime(
+  link: AdapterLink,
+  onStep: (step: InitialisationStep) => void,
+): Promise<LinkConfig> {
+  for (let attemptNumber = 1; ; attemptNumber++) {
+    try {
+      return await initialiseLink(await link.openClient(), onStep);
+    } catch (error) {
+      const isInterruption =
+        hasElm327ErrorCode(error, 'adapter-reset') ||
+        (error instanceof BleError && error.code === 'disconnected');
+      if (!isInterruption || attemptNumber === FIRST_CONNECTION_ATTEMPT_COUNT) throw error;
+    }
+  }
+}
+
+/** Makes one attempt at a time until one yields a valid sample. Only `signal` makes it give up. */
+export async function reconnectLink(
+  link: AdapterLink,
+  config: LinkConfig,
+  signal: AbortSignal,
+  onAttemptFailure: (error: unknown) => void,
+): Promise<void> {
+  for (;;) {
+    const nextAttemptMs = performance.now() + RECONNECTION_INTERVAL_MS;
+    try {
+      const client = await link.openClient();
+      await restoreLink(client, config);
+      const poller = createPoller(client, config.formSelector);
+      for (;;) if (await poller.pollSample()) return;
+    } catch (error) {
+      onAttemptFailure(error);
+      // The BLE link can be dead before the system reports it, so a silent one is not reused.
+      if (hasElm327ErrorCode(error, 'no-response')) await link.close();
+    }
+    await waitForDelay(nextAttemptMs - performance.now(), signal);
+  }
+}
