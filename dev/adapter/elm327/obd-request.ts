@@ -1,0 +1,129 @@
+import type { VehicleSignals } from '../../vehicle/vehicle-model';
+import { ADAPTER_PROFILES } from '../adapter-profiles';
+import { AT_COMMAND_MS } from './at-commands';
+import { openBus } from './bus-initialisation';
+import { createEcuMessage, getRequestHeader, listEcus, type Ecu } from './ecus';
+import { formatFrames, splitBytes } from './frame-format';
+import {
+  DEFAULT_TIMEOUT_MS,
+  getVehicleBus,
+  type CommandSteps,
+  type ResponseLines,
+  type SimulatorContext,
+} from './simulator-context';
+
+const EXTRA_FRAME_MS = 3;
+const SECOND_ECU_DELAY_MS = 30;
+const MIN_CAN_TIMEOUT_MS = 100;
+const J1850_REQUEST_GAP_MS = 100;
+const IGNITION_OFF_REFUSAL_COUNT = 3;
+
+const REQUEST_PATTERN = /^01((?:[\dA-F]{2}){1,6})([1-9A-F])?$/;
+const ZERO_SIGNALS: VehicleSignals = { rpm: 0, speedKmh: 0, throttlePct: 0 };
+
+interface BusFrame {
+  lines: string[];
+  /** Time since the previous frame. */
+  delayMs: number;
+}
+
+/** Runs a mode 01 request such as `010C0D1`. */
+export function* runObdRequest(
+  context: SimulatorContext,
+  command: string,
+): CommandSteps<ResponseLines> {
+  const { faults, profileName } = context.settings;
+  const profile = ADAPTER_PROFILES[profileName];
+  const [, pidDigits = '', countDigit] = REQUEST_PATTERN.exec(command) ?? [];
+  const pids = splitBytes(pidDigits);
+
+  if (pids.length >= 3 && faults.threePidsUnanswered) return null;
+  const maxPidCount = faults.multiPidRejected ? 1 : profile.maxPidCount;
+  const isCountRejected = countDigit !== undefined && faults.countRejected;
+  if (pids.length === 0 || pids.length > maxPidCount || isCountRejected) {
+    yield AT_COMMAND_MS;
+    return [isCountRejected ? '?WRONG HEXCHAR COUNT' : '?'];
+  }
+
+  const busError = context.chip.isBusOpen ? null : yield* openBus(context);
+  if (busError) return [busError];
+
+  const isCountHonoured = countDigit && profile.honoursCount && !faults.countIgnored;
+  const lines = yield* exchangeFrames(
+    context,
+    countDigit && faults.countNoData ? [] : listListeningEcus(context),
+    faults.multiPidFirstOnly ? pids.slice(0, 1) : pids,
+    isCountHonoured ? parseInt(countDigit, 16) : Infinity,
+  );
+  context.lastObdResponseMs = performance.now();
+  return lines;
+}
+
+/** Returns the ECUs that receive the request and answer before `ATST` expires. */
+function listListeningEcus(context: SimulatorContext): Ecu[] {
+  const { chip, settings } = context;
+  const { faults } = settings;
+  const bus = getVehicleBus(settings).kind;
+  context.ignitionOffRequestCount = faults.ignitionOff ? context.ignitionOffRequestCount + 1 : 0;
+  const minTimeoutMs = bus === 'can' && !faults.slowEcu ? MIN_CAN_TIMEOUT_MS : DEFAULT_TIMEOUT_MS;
+  const gapMs = performance.now() - context.lastObdResponseMs;
+
+  if (context.ignitionOffRequestCount > IGNITION_OFF_REFUSAL_COUNT) return [];
+  if (chip.timeoutMs < minTimeoutMs) return [];
+  if (bus === 'j1850' && gapMs < J1850_REQUEST_GAP_MS) return [];
+  if (chip.requestHeader === null) return listEcus(settings);
+  if (bus !== 'can' || faults.physicalAddressUnanswered) return [];
+  return listEcus(settings).filter((ecu) => getRequestHeader(ecu, faults) === chip.requestHeader);
+}
+
+function* exchangeFrames(
+  context: SimulatorContext,
+  ecus: readonly Ecu[],
+  pids: readonly string[],
+  maxFrameCount: number,
+): CommandSteps<string[]> {
+  // The timing depends on how many frames there are, not on the values in them.
+  const timedFrames = createFrames(context, ecus, pids, ZERO_SIGNALS).slice(0, maxFrameCount);
+  const roundTripMs = getRoundTripMs(context, timedFrames, maxFrameCount);
+
+  yield Math.floor(roundTripMs / 2);
+  const signals = context.vehicleModel(performance.now());
+  yield Math.ceil(roundTripMs / 2);
+
+  const frames = signals ? createFrames(context, ecus, pids, signals).slice(0, maxFrameCount) : [];
+  return frames.length === 0 ? ['NO DATA'] : frames.flatMap(({ lines }) => lines);
+}
+
+function createFrames(
+  context: SimulatorContext,
+  ecus: readonly Ecu[],
+  pids: readonly string[],
+  signals: VehicleSignals,
+): BusFrame[] {
+  const { faults } = context.settings;
+  const frames: BusFrame[] = [];
+  for (const ecu of ecus) {
+    const message = faults.ignitionOff ? '7F0122' : createEcuMessage(ecu, pids, signals, faults);
+    if (message === null) continue;
+    const firstDelayMs = frames.length === 0 ? 0 : SECOND_ECU_DELAY_MS + EXTRA_FRAME_MS;
+    formatFrames(context, ecu, message).forEach((lines, frameIndex) => {
+      frames.push({ lines, delayMs: frameIndex === 0 ? firstDelayMs : EXTRA_FRAME_MS });
+    });
+  }
+  return frames;
+}
+
+function getRoundTripMs(
+  { settings, chip, random }: SimulatorContext,
+  frames: readonly BusFrame[],
+  maxFrameCount: number,
+): number {
+  const profile = ADAPTER_PROFILES[settings.profileName];
+  const adaptiveTimeoutMs = settings.faults.longDefaultTimeout ? null : profile.ecuTimeoutMs;
+  const roundTripMs =
+    (settings.responseDelayMs ?? profile.baseLatencyMs) +
+    (random() * 2 - 1) * profile.jitterMs +
+    frames.reduce((totalMs, { delayMs }) => totalMs + delayMs, 0) +
+    (frames.length === maxFrameCount ? 0 : (adaptiveTimeoutMs ?? chip.timeoutMs));
+  return Math.max(Math.round(roundTripMs), 1);
+}
