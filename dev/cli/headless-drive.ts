@@ -1,0 +1,78 @@
+import { snapshot, subscribe } from 'valtio/vanilla';
+
+import type { DriveConfig } from '../../src/domain/drive/drive-display';
+import type { Downshift } from '../../src/domain/practice/downshift';
+import type { LiveSample } from '../../src/domain/sampling/live-sample';
+import { DEFAULT_SETTINGS } from '../../src/domain/settings/settings';
+import { DEFAULT_WINDOW_PCT } from '../../src/domain/vehicle/vehicle';
+import type { ConnectionStatus } from '../../src/elm327/connection-status';
+import { createDriveSession, type DriveState } from '../../src/state/drive/drive-session';
+
+/** Both `ledFullRpm` and `redlineRpm`, so that no target is withheld. */
+const MAX_TARGET_RPM = 12_000;
+
+export interface DriveListener {
+  /** Called for each sample and each other change, with an immutable snapshot. */
+  onState?(state: DriveState, timeMs: number): void;
+  onDownshift?(downshift: Downshift): void;
+}
+
+interface HeadlessDrive {
+  addSample(sample: LiveSample): void;
+  setStatus(status: ConnectionStatus): void;
+  /** The listener is not called afterwards. */
+  stop(): void;
+}
+
+/** `rpmPerKmh` starts with 1st gear, and has null for a gear without a ratio. */
+export function createHeadlessConfig(
+  rpmPerKmh: readonly (number | null)[],
+  idleRpm: number | null,
+): DriveConfig {
+  return {
+    gearRatios: rpmPerKmh.flatMap((ratio, index) =>
+      ratio === null ? [] : [{ gear: index + 1, rpmPerKmh: ratio, windowPct: DEFAULT_WINDOW_PCT }],
+    ),
+    idleRpm,
+    maxTargetRpm: MAX_TARGET_RPM,
+    toleranceRpm: DEFAULT_SETTINGS.toleranceRpm,
+  };
+}
+
+/** Runs Drive's session with a listener in place of the screen. */
+export function createHeadlessDrive(
+  config: DriveConfig,
+  getTimeMs: () => number,
+  listener: DriveListener,
+): HeadlessDrive {
+  const session = createDriveSession(config, (downshift) => listener.onDownshift?.(downshift));
+  let reportedState = snapshot(session.state);
+  let isStopped = false;
+
+  function reportState(): void {
+    reportedState = snapshot(session.state);
+    if (!isStopped) listener.onState?.(reportedState, getTimeMs());
+  }
+
+  function reportChangedState(): void {
+    if (snapshot(session.state) !== reportedState) reportState();
+  }
+
+  // The session blanks stale values on a timer of its own.
+  subscribe(session.state, reportChangedState);
+
+  return {
+    addSample(sample) {
+      session.addSample(sample);
+      reportState();
+    },
+    setStatus({ phase }) {
+      session.setConnection(phase);
+      reportChangedState();
+    },
+    stop() {
+      isStopped = true;
+      session.stop();
+    },
+  };
+}
