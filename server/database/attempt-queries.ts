@@ -27,6 +27,7 @@ export interface AttemptQueries {
   advanceStatus(attemptId: string, status: CheckoutStatus): Promise<void>;
   /** Resolves to true for one caller only, if the last check was before `checkedBefore`. */
   claimRecheck(attemptId: string, checkedBefore: Date): Promise<boolean>;
+  saveToken(attemptId: string, token: string, tokenPublicKey: string): Promise<void>;
 }
 
 export function createAttemptQueries(database: ServerDatabase): AttemptQueries {
@@ -79,5 +80,8 @@ export function createAttemptQueries(database: ServerDatabase): AttemptQueries {
     },
     claimRecheck: (attemptId, checkedBefore) =>
       updateAttempt(attemptId, lt(attempts.checkedAt, checkedBefore), { checkedAt: new Date() }),
+    async saveToken(attemptId, token, tokenPublicKey) {
+      await updateAttempt(attemptId, eq(attempts.status, 'paid'), { token, tokenPublicKey });
+    },
   };
 }

@@ -18,6 +18,9 @@ export const checkoutAttempts = pgTable(
     /** Null until the gateway has created the checkout. */
     checkoutId: text('checkout_id').unique(),
     checkoutUrl: text('checkout_url'),
+    /** Cached, since signing would add about half to the cost of each request. */
+    token: text('token'),
+    tokenPublicKey: text('token_public_key'),
     createdAt: timestamp('created_at', { withTimezone: true }).notNull(),
     checkedAt: timestamp('checked_at', { withTimezone: true }).notNull().defaultNow(),
   },

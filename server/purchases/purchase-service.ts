@@ -1,8 +1,9 @@
 import type { KeyObject } from 'node:crypto';
 
 import type { AttemptQueries } from '../database/attempt-queries';
+import type { CheckoutAttempt } from '../database/schema';
 import type { CheckoutStatus, PaymentGateway, Product } from '../payments/payment-gateway';
-import { signEntitlementToken } from './entitlement-token';
+import { exportPublicKey, signEntitlementToken } from './entitlement-token';
 import type { Reconciler } from './reconciler';
 import { formatReceiptDescription, hashRestoreCode } from './restore-code';
 
@@ -29,6 +30,15 @@ export interface PurchaseService {
 
 export function createPurchaseService(dependencies: PurchaseServiceDependencies): PurchaseService {
   const { queries, reconciler, gateway, product, signingKey } = dependencies;
+  const publicKey = exportPublicKey(signingKey);
+
+  async function getToken(attempt: CheckoutAttempt): Promise<string> {
+    if (attempt.token && attempt.tokenPublicKey === publicKey) return attempt.token;
+    const claims = { productId: product.id, transactionId: attempt.id };
+    const token = await signEntitlementToken(claims, signingKey);
+    await queries.saveToken(attempt.id, token, publicKey);
+    return token;
+  }
 
   async function startPurchase(restoreCode: string): Promise<PurchaseResponse> {
     const restoreCodeHash = hashRestoreCode(restoreCode);
@@ -57,8 +67,7 @@ export function createPurchaseService(dependencies: PurchaseServiceDependencies)
       const attempt = await reconciler.reconcileRestoreCode(hashRestoreCode(restoreCode));
       if (!attempt) return { status: 'none' };
       if (attempt.status !== 'paid') return { status: attempt.status };
-      const claims = { productId: product.id, transactionId: attempt.id };
-      return { status: 'paid', token: await signEntitlementToken(claims, signingKey) };
+      return { status: 'paid', token: await getToken(attempt) };
     },
     async handleWebhook(rawBody, signature) {
       const checkoutId = await gateway.resolveWebhook(rawBody, signature);

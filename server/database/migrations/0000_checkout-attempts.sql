@@ -6,6 +6,8 @@ CREATE TABLE "checkout_attempts" (
 	"status" "checkout_status" DEFAULT 'open' NOT NULL,
 	"checkout_id" text,
 	"checkout_url" text,
+	"token" text,
+	"token_public_key" text,
 	"created_at" timestamp with time zone NOT NULL,
 	"checked_at" timestamp with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "checkout_attempts_checkout_id_unique" UNIQUE("checkout_id"),

@@ -125,6 +125,15 @@ describe('getting an entitlement', () => {
     expect((await secondServer.requestEntitlement()).json()).toEqual({ status: 'paid', token });
   });
 
+  test('a token that was signed with an earlier key is replaced', async () => {
+    await server.createCheckout('paid');
+    await runQuery("update checkout_attempts set token = 'old', token_public_key = 'old'");
+
+    const { token } = (await server.requestEntitlement()).json();
+
+    expect(verifyEntitlementToken(token, devKeyPair.publicKey)).not.toBeNull();
+  });
+
   test('a code in lower case with spaces and hyphens finds the same purchase', async () => {
     await server.createCheckout('paid');
 
