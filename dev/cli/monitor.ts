@@ -4,7 +4,7 @@ import { Command } from 'commander';
 
 import { createAdapterConnection } from '../../src/elm327/adapter-connection';
 import { createHeadlessConfig, createHeadlessDrive } from './headless-drive';
-import { JSON_LINES_PRINTER } from './json-lines';
+import { createJsonLinesListener } from './json-lines';
 import {
   createIdleOption,
   createIntegerParser,
@@ -31,7 +31,7 @@ async function runMonitor({
   const drive = createHeadlessDrive(
     createHeadlessConfig(rpmPerKmh, idleRpm),
     () => performance.now() - startMs,
-    JSON_LINES_PRINTER,
+    createJsonLinesListener(console.log),
   );
   const connection = createAdapterConnection({
     bleCentral: createTcpBleCentral(port),

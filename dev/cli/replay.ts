@@ -5,7 +5,7 @@ import { MAX_GEAR_COUNT } from '../../src/domain/vehicle/vehicle';
 import { PROFILE_NAMES, type ProfileName } from '../adapter/adapter-profiles';
 import { loadRecordedDrive } from '../vehicle/recorded-drive-csv';
 import { createHeadlessConfig } from './headless-drive';
-import { JSON_LINES_PRINTER, printJsonLine } from './json-lines';
+import { createJsonLinesListener } from './json-lines';
 import {
   createIdleOption,
   createIntegerParser,
@@ -27,16 +27,19 @@ async function runReplay(path: string, options: ReplayArguments): Promise<void> 
   if (!gearCount && !idleRpm) throw new Error('missing option --idle-rpm');
   const learner = gearCount ? createRatioLearner(Array<null>(gearCount).fill(null)) : null;
 
+  const lines: string[] = [];
   await replayDrive(loadRecordedDrive(path), {
-    ...JSON_LINES_PRINTER,
+    ...createJsonLinesListener((line) => lines.push(line)),
     config: createHeadlessConfig(rpmPerKmh ?? [], idleRpm ?? null),
     adapter: { profileName: adapter },
     onSample: (sample) => learner?.addSample(sample),
   });
 
-  if (!learner) return;
-  const ratios = learner.getResult().rpmPerKmh.map((ratio) => ratio && Number(ratio.toFixed(2)));
-  printJsonLine({ type: 'ratios', rpmPerKmh: ratios });
+  if (learner) {
+    const ratios = learner.getResult().rpmPerKmh.map((ratio) => ratio && Number(ratio.toFixed(2)));
+    lines.push(JSON.stringify({ type: 'ratios', rpmPerKmh: ratios }));
+  }
+  console.log(lines.join('\n'));
 }
 
 const program = new Command('replay')

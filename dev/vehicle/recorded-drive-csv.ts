@@ -6,6 +6,8 @@ import { createRecordedDriveModel, type ChannelPoint, type RecordedDrive } from 
 
 const REQUIRED_COLUMNS = ['time_ms', 'rpm', 'speed_kmh'];
 const MAX_DURATION_MS = 24 * 3_600_000;
+const MISSING_VALUE_PATTERN = /^(nan|n\/a|null)?$/i;
+const THOUSANDS_COMMA_PATTERN = /,(?=\d{3}\b)/g;
 
 interface DriveRow {
   lineNumber: number;
@@ -35,8 +37,9 @@ export function parseRecordedDrive(csv: string): RecordedDrive {
 
   let endMs = startMs;
   for (const { lineNumber, timeMs } of rows) {
-    if (timeMs < endMs)
+    if (timeMs < endMs) {
       throw new Error(`line ${lineNumber}: time_ms falls from ${endMs} to ${timeMs}`);
+    }
     endMs = timeMs;
   }
   if (endMs - startMs > MAX_DURATION_MS) {
@@ -67,22 +70,29 @@ function parseRows(csv: string): DriveRow[] {
   if (missingColumns.length > 0) throw new Error(`missing column ${missingColumns.join(', ')}`);
 
   return records.flatMap((cells, recordIndex) => {
-    if (cells.every((cell) => cell.trim() === '')) return [];
+    // A row with no digit is blank or holds the units.
+    if (!cells.some((cell) => /\d/.test(cell))) return [];
     const lineNumber = headerIndex + recordIndex + 2;
     const getNumber = (column: string): number | null =>
-      parseNumber(cells[columns.indexOf(column)] ?? '', `line ${lineNumber}: ${column}`);
+      parseNumber(
+        cells[columns.indexOf(column)] ?? '',
+        meta.delimiter,
+        `line ${lineNumber}: ${column}`,
+      );
     const timeMs = getNumber('time_ms');
     if (timeMs === null) throw new Error(`line ${lineNumber}: time_ms is empty`);
     return [{ lineNumber, timeMs, getNumber }];
   });
 }
 
-function parseNumber(cell: string, location: string): number | null {
-  if (cell.trim() === '') return null;
-  const value = Number(cell);
-  if (!Number.isFinite(value))
-    throw new Error(`${location} is not a number: ${JSON.stringify(cell)}`);
-  return value;
+/** Where the decimal mark is a comma, spreadsheets use another delimiter. */
+function parseNumber(cell: string, delimiter: string, location: string): number | null {
+  if (MISSING_VALUE_PATTERN.test(cell.trim())) return null;
+  const value = Number(
+    delimiter === ',' ? cell.replace(THOUSANDS_COMMA_PATTERN, '') : cell.replace(',', '.'),
+  );
+  if (Number.isFinite(value)) return value;
+  throw new Error(`${location} is not a number: ${JSON.stringify(cell)}`);
 }
 
 function readChannel(rows: readonly DriveRow[], column: string): ChannelPoint[] {

@@ -20,3 +20,8 @@ export class BleError extends Error {
     super(message, options);
   }
 }
+
+/** React Native's `AbortSignal` lacks the method of this name. */
+export function throwIfAborted(signal: AbortSignal): void {
+  if (signal.aborted) throw new BleError('cancelled', 'Connection attempt cancelled');
+}

@@ -34,7 +34,7 @@ export function createAdapterConnection(options: AdapterSessionOptions): Adapter
       session?.cancel();
       session = createAdapterSession(deviceId, options);
       // Each session starts once the one before has released the radio.
-      lastRun = lastRun.then(session.run);
+      lastRun = lastRun.finally(session.run);
       options.onStatus({ phase: 'connecting' });
     },
     pause: () => session?.pause(),

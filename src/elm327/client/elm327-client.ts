@@ -3,13 +3,19 @@ import type { SerialChannel } from '../../ble/serial-channel';
 import type { ObdReading } from '../../domain/sampling/live-sample';
 import { Elm327Error } from '../elm327-error';
 import { findErrorText } from '../parsing/error-text';
-import { parsePidResponse, type PidResponseError } from '../parsing/pid-response';
+import type { PidResponseError } from '../parsing/pid-response';
 import type { PidRequest } from '../pid-request';
-import { createElm327Transport, type Exchange, type ResponseParser } from './elm327-transport';
+import { createElm327Transport, type Exchange, type ResponseMatcher } from './elm327-transport';
+import {
+  matchCommandResponse,
+  matchOkResponse,
+  matchPidResponse,
+  matchResetResponse,
+} from './response-matchers';
 import type { TrafficLog } from './traffic-log';
 
-/** `ATZ` takes up to 1.2 s, and one clone waits 1 s for ECUs until `ATST` is set. */
-const SETUP_TIMEOUT_MS = 3000;
+/** The timeout of commands outside polling. */
+export const SETUP_TIMEOUT_MS = 3000;
 const COMMAND_ATTEMPT_COUNT = 3;
 
 export type ReadError = PidResponseError | 'timeout';
@@ -23,7 +29,7 @@ export type ReadResult =
  */
 export interface Elm327Client {
   /** Sends `ATZ` and `ATE0`, and resolves to whether the adapter answered both. */
-  reset(): Promise<boolean>;
+  reset(timeoutMs: number): Promise<boolean>;
   /** Sends an AT command, and resolves to the last line of its response, or null without one. */
   sendCommand(command: string): Promise<string | null>;
   readPids(request: PidRequest, timeoutMs?: number): Promise<ReadResult>;
@@ -37,6 +43,7 @@ export function createElm327Client(channel: SerialChannel, trafficLog: TrafficLo
   let hasLostSettings = false;
   /** False while the response to an earlier command may still arrive. */
   let isSynchronised = false;
+  let hasTimedOut = false;
   let requestGapMs = 0;
 
   const transport = createElm327Transport(channel, trafficLog, (lines) => {
@@ -49,7 +56,7 @@ export function createElm327Client(channel: SerialChannel, trafficLog: TrafficLo
    */
   async function synchronise(timeoutMs: number): Promise<boolean> {
     for (let attempt = 0; attempt < COMMAND_ATTEMPT_COUNT; attempt++) {
-      const { error } = await transport.exchange('ATE0', timeoutMs, parseOkResponse);
+      const { error } = await transport.exchange('ATE0', timeoutMs, matchOkResponse);
       if (error !== 'unreadable') return error === null;
     }
     return false;
@@ -58,7 +65,7 @@ export function createElm327Client(channel: SerialChannel, trafficLog: TrafficLo
   async function exchangeInSequence<Result>(
     command: string,
     timeoutMs: number,
-    parseResponse: ResponseParser<Result>,
+    matchResponse: ResponseMatcher<Result>,
   ): Promise<Exchange<Result>> {
     isSynchronised ||= await synchronise(Math.min(timeoutMs, SETUP_TIMEOUT_MS));
     if (hasLostSettings) {
@@ -68,36 +75,43 @@ export function createElm327Client(channel: SerialChannel, trafficLog: TrafficLo
       );
     }
     if (!isSynchronised) return { error: 'timeout' };
-    const exchange = await transport.exchange(command, timeoutMs, parseResponse);
+    const exchange = await transport.exchange(command, timeoutMs, matchResponse);
     isSynchronised = exchange.error === null;
     return exchange;
   }
 
+  async function readOnce({ command, pids }: PidRequest, timeoutMs: number): Promise<ReadResult> {
+    if (requestGapMs > 0) await waitForDelay(requestGapMs, closeController.signal);
+    const exchange = await exchangeInSequence(command, timeoutMs, (lines) =>
+      matchPidResponse(lines, pids),
+    );
+    if (exchange.error !== null) return exchange;
+    const { result, sentAtMs, latencyMs } = exchange;
+    if (result.error !== null) return result;
+    const reading = { t: sentAtMs + latencyMs / 2, latencyMs, ...result.values };
+    return { error: null, reading, addresses: result.addresses };
+  }
+
   return {
-    async reset() {
-      const { error } = await transport.exchange('ATZ', SETUP_TIMEOUT_MS, parseResetResponse);
-      isSynchronised = error === null && (await synchronise(SETUP_TIMEOUT_MS));
+    async reset(timeoutMs) {
+      const { error } = await transport.exchange('ATZ', timeoutMs, matchResetResponse);
+      isSynchronised = error === null && (await synchronise(timeoutMs));
       hasLostSettings = false;
       return isSynchronised;
     },
     async sendCommand(command) {
       for (let attempt = 0; attempt < COMMAND_ATTEMPT_COUNT; attempt++) {
-        const exchange = await exchangeInSequence(command, SETUP_TIMEOUT_MS, parseCommandResponse);
+        const exchange = await exchangeInSequence(command, SETUP_TIMEOUT_MS, matchCommandResponse);
         if (exchange.error === null) return exchange.result;
       }
       return null;
     },
-    async readPids({ command, pids }, timeoutMs = SETUP_TIMEOUT_MS) {
-      if (requestGapMs > 0) await waitForDelay(requestGapMs, closeController.signal);
-      const exchange = await exchangeInSequence(command, timeoutMs, (lines) => {
-        const response = parsePidResponse(lines, pids);
-        return response.error === 'unreadable' || response.error === 'stopped' ? null : response;
-      });
-      if (exchange.error !== null) return exchange;
-      const { result, sentAtMs, latencyMs } = exchange;
-      if (result.error !== null) return result;
-      const reading = { t: sentAtMs + latencyMs / 2, latencyMs, ...result.values };
-      return { error: null, reading, addresses: result.addresses };
+    async readPids(request, timeoutMs = SETUP_TIMEOUT_MS) {
+      let result = await readOnce(request, timeoutMs);
+      // An ECU's late answer to a request that timed out looks like its answer to the next one.
+      if (hasTimedOut && result.error === null) result = await readOnce(request, timeoutMs);
+      hasTimedOut = result.error === 'timeout';
+      return result;
     },
     setRequestGap(gapMs) {
       requestGapMs = gapMs;
@@ -108,18 +122,4 @@ export function createElm327Client(channel: SerialChannel, trafficLog: TrafficLo
       return channel.close();
     },
   };
-}
-
-function parseOkResponse(lines: string[]): string | null {
-  return lines.find((line) => line.endsWith('OK')) ?? null;
-}
-
-/** Banners vary, so any text counts unless it shows that `ATZ` did not run. */
-function parseResetResponse(lines: string[]): string[] | null {
-  const errorText = findErrorText(lines);
-  return errorText === null || errorText === 'adapter-reset' ? lines : null;
-}
-
-function parseCommandResponse(lines: string[]): string | null {
-  return findErrorText(lines) === 'stopped' ? null : (lines.at(-1) ?? null);
 }

@@ -7,7 +7,7 @@ import type { TrafficLog } from './traffic-log';
 const MIN_GRACE_PERIOD_MS = 100;
 
 /** Returns null for a response that may not be the answer to this command. */
-export type ResponseParser<Result> = (lines: string[]) => Result | null;
+export type ResponseMatcher<Result> = (lines: string[]) => Result | null;
 
 export type Exchange<Result> =
   | { error: null; result: Result; sentAtMs: number; latencyMs: number }
@@ -16,13 +16,13 @@ export type Exchange<Result> =
 export interface Elm327Transport {
   /**
    * Sends one command and waits for its response; calls must not overlap. A response that
-   * `parseResponse` declines may be left over from an earlier command, so the real one gets a grace
+   * `matchResponse` declines may be left over from an earlier command, so the real one gets a grace
    * period of two round trips before the exchange ends as `unreadable`.
    */
   exchange<Result>(
     command: string,
     timeoutMs: number,
-    parseResponse: ResponseParser<Result>,
+    matchResponse: ResponseMatcher<Result>,
   ): Promise<Exchange<Result>>;
   /** Makes the exchange under way, and every later one, reject. */
   close(): void;
@@ -64,7 +64,7 @@ export function createElm327Transport(
   }
 
   return {
-    exchange: (command, timeoutMs, parseResponse) =>
+    exchange: (command, timeoutMs, matchResponse) =>
       new Promise((resolve, reject) => {
         const sentAtMs = performance.now();
         const timers = [setTimeout(failExchange, timeoutMs, 'timeout')];
@@ -81,7 +81,7 @@ export function createElm327Transport(
 
         pendingExchange = {
           receiveLines(lines) {
-            const result = parseResponse(lines);
+            const result = matchResponse(lines);
             if (result === null) {
               const gracePeriodMs = Math.max(2 * lastLatencyMs, MIN_GRACE_PERIOD_MS);
               timers.push(setTimeout(failExchange, gracePeriodMs, 'unreadable'));

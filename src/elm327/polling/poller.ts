@@ -2,18 +2,16 @@ import type { LiveSample } from '../../domain/sampling/live-sample';
 import { createSampleAssembler } from '../../domain/sampling/sample-assembler';
 import type { Elm327Client } from '../client/elm327-client';
 import { createFailureCounter } from '../client/failure-counter';
-import { Elm327Error } from '../elm327-error';
 import type { FormSelector } from './form-selector';
 import { listAllRequests, listSampleRequests } from './request-form';
 
 export const POLLING_TIMEOUT_MS = 1000;
 
 export interface Poller {
-  /**
-   * Makes one attempt at a sample, and resolves to null if it fails. Rejects with `no-response`
-   * once the failures since the last sample reach their limit.
-   */
+  /** Makes one attempt at a sample, and resolves to null if it fails. */
   pollSample(): Promise<LiveSample | null>;
+  /** True once the failures since the last valid sample have reached their limit. */
+  hasFailed(): boolean;
 }
 
 export function createPoller(client: Elm327Client, formSelector: FormSelector): Poller {
@@ -35,9 +33,7 @@ export function createPoller(client: Elm327Client, formSelector: FormSelector): 
         if (result.error !== null) {
           formSelector.recordFailure(form);
           failureCounter.addFailure();
-          if (!failureCounter.isLimitReached()) return null;
-          const details = `command=${request.command}, error=${result.error}`;
-          throw new Elm327Error({ code: 'no-response' }, `Polling failed: ${details}`);
+          return null;
         }
         sample = assembler.addReading(result.reading) ?? sample;
       }
@@ -47,5 +43,18 @@ export function createPoller(client: Elm327Client, formSelector: FormSelector): 
       hasThrottle = true;
       return sample;
     },
+    hasFailed: failureCounter.isLimitReached,
   };
+}
+
+/** Polls until the first valid sample, which it discards, or until the failure limit. */
+export async function canPollSample(
+  client: Elm327Client,
+  formSelector: FormSelector,
+): Promise<boolean> {
+  const poller = createPoller(client, formSelector);
+  while (!poller.hasFailed()) {
+    if (await poller.pollSample()) return true;
+  }
+  return false;
 }

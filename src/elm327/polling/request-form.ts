@@ -17,8 +17,8 @@ export function createPlainForm(throttlePid: Pid): RequestForm {
   return createSinglePidForm(throttlePid, { hasCountSuffix: false });
 }
 
-/** Returns the forms that may be faster than the plain one. */
-export function listCandidateForms(throttlePid: Pid, allowsMultiplePids: boolean): RequestForm[] {
+/** Returns the forms that may be faster than the plain one, starting with the ideal one. */
+export function listFastForms(throttlePid: Pid, allowsMultiplePids: boolean): RequestForm[] {
   const singlePidForm = createSinglePidForm(throttlePid, { hasCountSuffix: true });
   if (!allowsMultiplePids) return [singlePidForm];
   const multiPidForms = [{ hasCountSuffix: true }, { hasCountSuffix: false }].flatMap((options) => [

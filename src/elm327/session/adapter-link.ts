@@ -1,3 +1,4 @@
+import { throwIfAborted } from '../../ble/ble-error';
 import { openSerialChannel, type BleConnector } from '../../ble/serial-channel';
 import { createElm327Client, type Elm327Client } from '../client/elm327-client';
 import type { TrafficLog } from '../client/traffic-log';
@@ -42,6 +43,7 @@ export function createAdapterLink(options: AdapterLinkOptions): AdapterLink {
     async openClient() {
       if (client) return client;
       await closing;
+      throwIfAborted(signal);
       const channel = await openSerialChannel(bleCentral, deviceId, { signal, onDisconnect });
       const openedClient = createElm327Client(channel, trafficLog);
       client = openedClient;

@@ -1,7 +1,9 @@
+import { BleError } from '../../ble/ble-error';
 import type { BleConnector } from '../../ble/serial-channel';
 import type { LiveSample } from '../../domain/sampling/live-sample';
 import { createTrafficLog, type TrafficLog } from '../client/traffic-log';
 import type { ConnectionStatus } from '../connection-status';
+import { Elm327Error } from '../elm327-error';
 import { createPoller } from '../polling/poller';
 import type { LinkConfig } from '../setup/initialisation';
 import { createAdapterLink } from './adapter-link';
@@ -68,55 +70,58 @@ export function createAdapterSession(
     onStatus(status);
   }
 
-  function logError(error: unknown): void {
-    if (!signal.aborted) trafficLog.addEntry('event', String(error));
+  /** Rethrows anything else, such as an exception in `onSample`, so that a bug stays visible. */
+  function logLinkError(error: unknown): void {
+    if (!(error instanceof BleError || error instanceof Elm327Error)) throw error;
+    trafficLog.addEntry('event', String(error));
   }
 
-  async function pollUntilFailure({ formSelector }: LinkConfig): Promise<never> {
+  async function pollUntilFailure({ formSelector }: LinkConfig): Promise<void> {
     const client = await link.openClient();
-    for (;;) {
-      const poller = createPoller(client, formSelector);
-      while (!isPaused) {
-        const sample = await poller.pollSample();
-        if (sample && !isPaused && !signal.aborted) onSample(sample);
+    let poller = createPoller(client, formSelector);
+    while (!poller.hasFailed()) {
+      while (isPaused) {
+        await new Promise<void>((resolve) => (onResume = resolve));
+        poller = createPoller(client, formSelector);
       }
-      await new Promise<void>((resolve) => (onResume = resolve));
+      const sample = await poller.pollSample();
+      if (sample && !isPaused && !signal.aborted) onSample(sample);
     }
   }
 
-  async function reconnectUntilDeadline(config: LinkConfig): Promise<void> {
+  function reconnectUntilDeadline(config: LinkConfig): Promise<LinkConfig> {
     let lastError: unknown;
     const deadlineTimer = setTimeout(() => {
       const failure = findConnectionFailure(lastError) ?? { kind: 'not-responding' };
       setStatus({ phase: 'failed', failure });
     }, RECONNECTION_DEADLINE_MS);
-    await reconnectLink(link, config, signal, (error) => {
+    return reconnectLink(link, config, signal, (error) => {
       lastError = error;
-      logError(error);
+      logLinkError(error);
     }).finally(() => clearTimeout(deadlineTimer));
+  }
+
+  /** Ends by rejecting, since every step does once the session is cancelled. */
+  async function maintainConnection(): Promise<never> {
+    let config = await connectFirstTime(link, (step) => setStatus({ phase: 'initialising', step }));
+    for (;;) {
+      setStatus({ phase: 'ready', link: config.metrics });
+      await pollUntilFailure(config).catch(logLinkError);
+      setStatus({ phase: isPaused ? 'idle' : 'reconnecting' });
+      config = await reconnectUntilDeadline(config);
+    }
   }
 
   return {
     deviceId,
     trafficLog,
-    async run() {
-      try {
-        const config = await connectFirstTime(link, (step) =>
-          setStatus({ phase: 'initialising', step }),
-        );
-        while (!signal.aborted) {
-          setStatus({ phase: 'ready', link: config.metrics });
-          await pollUntilFailure(config).catch(logError);
-          setStatus({ phase: isPaused ? 'idle' : 'reconnecting' });
-          if (!signal.aborted) await reconnectUntilDeadline(config);
-        }
-      } catch (error) {
-        logError(error);
+    run: () =>
+      maintainConnection().catch((error) => {
         const failure = findConnectionFailure(error) ?? { kind: 'no-response' };
         setStatus({ phase: 'failed', failure });
-      }
-      await link.close();
-    },
+        logLinkError(error);
+        return link.close();
+      }),
     pause() {
       if (isReady) isPaused = true;
       else setStatus({ phase: 'idle' });

@@ -2,7 +2,6 @@ import { BleError } from '../../ble/ble-error';
 import { waitForDelay } from '../../ble/delay';
 import type { InitialisationStep } from '../connection-status';
 import { hasElm327ErrorCode } from '../elm327-error';
-import { createPoller } from '../polling/poller';
 import { initialiseLink, restoreLink, type LinkConfig } from '../setup/initialisation';
 import type { AdapterLink } from './adapter-link';
 
@@ -26,20 +25,17 @@ export async function connectFirstTime(
   }
 }
 
-/** Makes one attempt at a time until one yields a valid sample. Only `signal` makes it give up. */
+/** Makes one attempt at a time until one succeeds. Only `signal` makes it give up. */
 export async function reconnectLink(
   link: AdapterLink,
   config: LinkConfig,
   signal: AbortSignal,
   onAttemptFailure: (error: unknown) => void,
-): Promise<void> {
+): Promise<LinkConfig> {
   for (;;) {
     const nextAttemptMs = performance.now() + RECONNECTION_INTERVAL_MS;
     try {
-      const client = await link.openClient();
-      await restoreLink(client, config);
-      const poller = createPoller(client, config.formSelector);
-      for (;;) if (await poller.pollSample()) return;
+      return await restoreLink(await link.openClient(), config);
     } catch (error) {
       onAttemptFailure(error);
       // The BLE link can be dead before the system reports it, so a silent one is not reused.

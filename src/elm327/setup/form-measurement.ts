@@ -1,68 +1,82 @@
-import { median } from 'd3-array';
+import { median, range, sort } from 'd3-array';
 
-import type { Elm327Client } from '../client/elm327-client';
-import type { PidRequest } from '../pid-request';
-import { RPM_PID } from '../pids';
-import { POLLING_TIMEOUT_MS } from '../polling/poller';
+import type { Elm327Client, ReadError } from '../client/elm327-client';
+import type { LinkMetrics } from '../connection-status';
+import { Elm327Error } from '../elm327-error';
+import type { Pid } from '../pids';
+import { createFormSelector, type FormSelector } from '../polling/form-selector';
 import {
+  createPlainForm,
   getMeanRequestsPerSample,
   listAllRequests,
+  listFastForms,
   type RequestForm,
 } from '../polling/request-form';
-import { readWithRetries } from './read-with-retries';
+import { getRequestGapMs, type ObdProtocol } from './protocol';
+import { tryRequest } from './retries';
 
 const TIMED_REQUEST_COUNT = 3;
 
 /** Shift scoring uses throttle, so a form that reads it for every sample may be a little slower. */
 const FRESH_THROTTLE_WEIGHT = 1.2;
 
-export interface MeasuredForm {
+interface MeasuredForm {
   form: RequestForm;
-  latencyMs: number;
-  rpmReadingsPerSecond: number;
+  error: null;
+  metrics: LinkMetrics;
 }
 
-/**
- * Resolves to the median round trip of `requests`, or null if one of them fails twice. A plain
- * request comes between the two attempts, and waits out any fault that affects every request.
- */
-export async function measureLatency(
+type Measurement = MeasuredForm | { form: RequestForm; error: ReadError };
+
+/** Times every request form that the protocol allows, and ranks those that were answered. */
+export async function rankForms(
   client: Elm327Client,
-  requests: readonly PidRequest[],
-): Promise<number | null> {
+  protocol: ObdProtocol,
+  throttlePid: Pid,
+): Promise<{ formSelector: FormSelector; metrics: LinkMetrics }> {
+  const mayBeCan = protocol.name === 'CAN' || protocol.name === null;
+  const plainForm = createPlainForm(throttlePid);
+  const measurements: Measurement[] = [];
+  for (const form of [...listFastForms(throttlePid, mayBeCan), plainForm]) {
+    measurements.push(await measureForm(client, protocol, form));
+  }
+
+  const answered = measurements.filter((measurement) => measurement.error === null);
+  const ranking = sort(answered, (measuredForm) => -getScore(measuredForm));
+  if (!ranking[0]) {
+    const errors = measurements.map(({ error }) => error).join();
+    throw new Elm327Error({ code: 'no-response' }, `Every request form failed: errors=${errors}`);
+  }
+
+  const forms = ranking.map(({ form }) => form);
+  // The ideal form may have met a passing fault, so polling retries it unless each try costs 1 s.
+  const [ideal] = measurements;
+  if (ideal?.error && ideal.error !== 'timeout') forms.unshift(ideal.form);
+  return { formSelector: createFormSelector(forms, plainForm), metrics: ranking[0].metrics };
+}
+
+async function measureForm(
+  client: Elm327Client,
+  protocol: ObdProtocol,
+  form: RequestForm,
+): Promise<Measurement> {
+  const repeatedRequests = range(TIMED_REQUEST_COUNT).flatMap(() => listAllRequests(form));
   const latenciesMs: number[] = [];
-  for (const request of requests) {
-    let result = await client.readPids(request, POLLING_TIMEOUT_MS);
-    if (result.error !== null) {
-      await readWithRetries(client, RPM_PID);
-      result = await client.readPids(request, POLLING_TIMEOUT_MS);
-    }
-    if (result.error !== null) return null;
+  for (const request of repeatedRequests.slice(0, TIMED_REQUEST_COUNT)) {
+    const result = await tryRequest(client, request);
+    if (result.error !== null) return { form, error: result.error };
     latenciesMs.push(result.reading.latencyMs);
   }
-  return median(latenciesMs) ?? null;
+  const latencyMs = median(latenciesMs) ?? 0;
+  const sampleIntervalMs = (latencyMs + getRequestGapMs(protocol)) * getMeanRequestsPerSample(form);
+  const rpmReadingsPerSecond = 1000 / sampleIntervalMs;
+  return {
+    form,
+    error: null,
+    metrics: { protocolName: protocol.name, latencyMs, rpmReadingsPerSecond },
+  };
 }
 
-/** Resolves to the forms that were answered completely, best first. */
-export async function measureForms(
-  client: Elm327Client,
-  forms: readonly RequestForm[],
-  requestGapMs: number,
-): Promise<MeasuredForm[]> {
-  const measuredForms: MeasuredForm[] = [];
-  for (const form of forms) {
-    const repeatedRequests = Array.from({ length: TIMED_REQUEST_COUNT }, () =>
-      listAllRequests(form),
-    );
-    const requests = repeatedRequests.flat().slice(0, TIMED_REQUEST_COUNT);
-    const latencyMs = await measureLatency(client, requests);
-    if (latencyMs === null) continue;
-    const sampleIntervalMs = (latencyMs + requestGapMs) * getMeanRequestsPerSample(form);
-    measuredForms.push({ form, latencyMs, rpmReadingsPerSecond: 1000 / sampleIntervalMs });
-  }
-  return measuredForms.sort((first, second) => getScore(second) - getScore(first));
-}
-
-function getScore({ form, rpmReadingsPerSecond }: MeasuredForm): number {
-  return rpmReadingsPerSecond * (form.throttleRequest ? 1 : FRESH_THROTTLE_WEIGHT);
+function getScore({ form, metrics }: MeasuredForm): number {
+  return metrics.rpmReadingsPerSecond * (form.throttleRequest ? 1 : FRESH_THROTTLE_WEIGHT);
 }

@@ -1,17 +1,24 @@
 import type { Elm327Client } from '../client/elm327-client';
 import type { InitialisationStep, LinkMetrics } from '../connection-status';
 import { Elm327Error } from '../elm327-error';
-import { RPM_PID, type Pid } from '../pids';
-import { createFormSelector, type FormSelector } from '../polling/form-selector';
-import { createPlainForm, listCandidateForms } from '../polling/request-form';
-import { measureForms } from './form-measurement';
-import { applyTunings, DEFAULT_ECU_TIMEOUT_COMMAND, tuneCanLink, type Tuning } from './link-tuning';
+import { RPM_PID } from '../pids';
+import type { FormSelector } from '../polling/form-selector';
+import { canPollSample } from '../polling/poller';
+import { rankForms } from './form-measurement';
+import {
+  applyTunings,
+  DEFAULT_ECU_TIMEOUT_COMMAND,
+  tuneCanLink,
+  undoTunings,
+  type Tuning,
+} from './link-tuning';
 import { contactVehicle, probePids } from './pid-probe';
 import { getRequestGapMs, parseProtocol, restoreProtocol, type ObdProtocol } from './protocol';
 
-/** At 3 s each, these outlast the system's pairing dialog, which closes after 30 s. */
-const FIRST_RESET_ATTEMPT_COUNT = 10;
-const LATER_RESET_ATTEMPT_COUNT = 2;
+/** `ATZ` takes up to 1.2 s. The attempts outlast the pairing dialog, which closes after 30 s. */
+const FIRST_RESET = { attemptCount: 10, timeoutMs: 3000 };
+/** A second `ATZ`, in step with the 2 s between reconnection attempts, before the link is closed. */
+const LATER_RESET = { attemptCount: 2, timeoutMs: 2000 };
 /** Any byte sent during a protocol search aborts it. */
 export const SEARCH_TIMEOUT_MS = 30_000;
 /** K-line needs 2.5 s to open the bus, and a clone that ignores `ATTP` searches for up to 7 s. */
@@ -30,7 +37,7 @@ export async function initialiseLink(
   onStep: (step: InitialisationStep) => void,
 ): Promise<LinkConfig> {
   onStep('resetting');
-  await resetAdapter(client, FIRST_RESET_ATTEMPT_COUNT);
+  await resetAdapter(client, FIRST_RESET);
   await client.sendCommand('ATSP0');
   await client.sendCommand(DEFAULT_ECU_TIMEOUT_COMMAND);
 
@@ -39,51 +46,45 @@ export async function initialiseLink(
   const protocol = parseProtocol(await client.sendCommand('ATDPN'));
   client.setRequestGap(getRequestGapMs(protocol));
 
-  onStep('probing');
-  const throttlePid = await probePids(client);
-
-  onStep('measuring');
-  const tunings = protocol.name === 'CAN' ? await tuneCanLink(client, throttlePid) : [];
-  return { protocol, tunings, ...(await selectForms(client, protocol, throttlePid)) };
+  return configureLink(client, protocol, onStep);
 }
 
-/** Brings the adapter back to the state in which `initialiseLink` left it. */
-export async function restoreLink(client: Elm327Client, config: LinkConfig): Promise<void> {
-  await resetAdapter(client, LATER_RESET_ATTEMPT_COUNT);
+/** Reapplies `config` and resolves to it, or to a new one if it no longer yields a sample. */
+export async function restoreLink(client: Elm327Client, config: LinkConfig): Promise<LinkConfig> {
+  await resetAdapter(client, LATER_RESET);
   const isProtocolSet = await restoreProtocol(client, config.protocol);
   await client.sendCommand(DEFAULT_ECU_TIMEOUT_COMMAND);
   client.setRequestGap(getRequestGapMs(config.protocol));
   await contactVehicle(client, isProtocolSet ? KNOWN_PROTOCOL_TIMEOUT_MS : SEARCH_TIMEOUT_MS);
   await applyTunings(client, config.tunings, [RPM_PID]);
+  if (await canPollSample(client, config.formSelector)) return config;
+
+  await undoTunings(client, config.tunings);
+  return configureLink(client, config.protocol);
 }
 
-async function resetAdapter(client: Elm327Client, attemptCount: number): Promise<void> {
+async function configureLink(
+  client: Elm327Client,
+  protocol: ObdProtocol,
+  onStep?: (step: InitialisationStep) => void,
+): Promise<LinkConfig> {
+  onStep?.('probing');
+  const throttlePid = await probePids(client);
+
+  onStep?.('measuring');
+  const tunings = protocol.name === 'CAN' ? await tuneCanLink(client, throttlePid) : [];
+  return { protocol, tunings, ...(await rankForms(client, protocol, throttlePid)) };
+}
+
+async function resetAdapter(
+  client: Elm327Client,
+  { attemptCount, timeoutMs }: typeof FIRST_RESET,
+): Promise<void> {
   for (let attempt = 0; attempt < attemptCount; attempt++) {
-    if (!(await client.reset())) continue;
+    if (!(await client.reset(timeoutMs))) continue;
     // These only shorten responses; the parser copes if an adapter rejects them.
     for (const command of ['ATL0', 'ATS0', 'ATH0']) await client.sendCommand(command);
     return;
   }
   throw new Elm327Error({ code: 'no-response' }, `ATZ unanswered: attemptCount=${attemptCount}`);
-}
-
-async function selectForms(
-  client: Elm327Client,
-  protocol: ObdProtocol,
-  throttlePid: Pid,
-): Promise<Pick<LinkConfig, 'formSelector' | 'metrics'>> {
-  const mayBeCan = protocol.name === 'CAN' || protocol.name === null;
-  const plainForm = createPlainForm(throttlePid);
-  const candidateForms = [...listCandidateForms(throttlePid, mayBeCan), plainForm];
-  const measuredForms = await measureForms(client, candidateForms, getRequestGapMs(protocol));
-  if (!measuredForms[0]) {
-    const message = `No request form was answered: formCount=${candidateForms.length}`;
-    throw new Elm327Error({ code: 'no-response' }, message);
-  }
-  const { latencyMs, rpmReadingsPerSecond } = measuredForms[0];
-  const rankedForms = measuredForms.map(({ form }) => form);
-  return {
-    formSelector: createFormSelector(rankedForms, plainForm),
-    metrics: { protocolName: protocol.name, latencyMs, rpmReadingsPerSecond },
-  };
 }

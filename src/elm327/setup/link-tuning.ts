@@ -1,6 +1,6 @@
 import type { Elm327Client } from '../client/elm327-client';
 import { RPM_PID, SPEED_PID, type Pid } from '../pids';
-import { canReadPid, readWithRetries } from './read-with-retries';
+import { canReadPid, readWithRetries } from './retries';
 
 /** `ATST` counts in units of 4 ms. This is the datasheet's default, which not every clone has. */
 export const DEFAULT_ECU_TIMEOUT_COMMAND = 'ATST32';
@@ -39,10 +39,14 @@ export async function applyTunings(
   }
   for (const pid of pids) {
     if (await canReadPid(client, pid)) continue;
-    for (const { undoCommand } of tunings) await client.sendCommand(undoCommand);
+    await undoTunings(client, tunings);
     return false;
   }
   return true;
+}
+
+export async function undoTunings(client: Elm327Client, tunings: readonly Tuning[]): Promise<void> {
+  for (const { undoCommand } of tunings) await client.sendCommand(undoCommand);
 }
 
 /** Other ECUs report RPM and speed too, so the engine is the lowest address that has throttle. */

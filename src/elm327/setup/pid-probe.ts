@@ -2,8 +2,7 @@ import type { Elm327Client, ReadError } from '../client/elm327-client';
 import { Elm327Error } from '../elm327-error';
 import { createPidRequest } from '../pid-request';
 import { PEDAL_PID, RPM_PID, SPEED_PID, THROTTLE_PID, type Pid } from '../pids';
-import { measureLatency } from './form-measurement';
-import { canReadPid, readWithRetries } from './read-with-retries';
+import { canReadPid, readWithRetries, tryRequest } from './retries';
 
 /** Sends the first OBD request after a reset, at which the adapter opens the vehicle's bus. */
 export async function contactVehicle(client: Elm327Client, timeoutMs: number): Promise<void> {
@@ -18,7 +17,7 @@ export async function probePids(client: Elm327Client): Promise<Pid> {
   if (!(await canReadPid(client, SPEED_PID))) await confirmPid(client, SPEED_PID, RPM_PID);
 
   // Many cars lack the pedal PID, so it gets the long retries only if it is the last chance.
-  if ((await measureLatency(client, [createPidRequest([PEDAL_PID])])) !== null) return PEDAL_PID;
+  if ((await tryRequest(client, createPidRequest([PEDAL_PID]))).error === null) return PEDAL_PID;
   if (await canReadPid(client, THROTTLE_PID)) return THROTTLE_PID;
   if (await canReadPid(client, PEDAL_PID)) return PEDAL_PID;
   await confirmPid(client, THROTTLE_PID, RPM_PID);

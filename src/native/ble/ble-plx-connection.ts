@@ -1,7 +1,7 @@
 import { ConnectionPriority, type BleManager } from 'react-native-ble-plx';
 
 import type { BleCharacteristic, BleConnection, ConnectOptions } from '../../ble/ble-central';
-import { BleError } from '../../ble/ble-error';
+import { BleError, throwIfAborted } from '../../ble/ble-error';
 import { translatePlxError } from './ble-plx-error';
 
 /** Neither step has a timeout of its own on iOS. */
@@ -38,11 +38,6 @@ export async function connectToDevice(
     clearTimeout(discoveryTimer);
     signal.removeEventListener('abort', cancelAttempt);
   }
-}
-
-/** React Native's `AbortSignal` lacks this method. */
-function throwIfAborted(signal: AbortSignal): void {
-  if (signal.aborted) throw new BleError('cancelled', 'Connection attempt cancelled');
 }
 
 /** ble-plx rejects when there is nothing to cancel, and on iOS also for a cancelled attempt. */

@@ -1,8 +1,9 @@
 import type { Elm327Client, ReadResult } from '../client/elm327-client';
 import { createFailureCounter } from '../client/failure-counter';
 import { Elm327Error } from '../elm327-error';
-import { createPidRequest } from '../pid-request';
-import type { Pid } from '../pids';
+import { createPidRequest, type PidRequest } from '../pid-request';
+import { RPM_PID, type Pid } from '../pids';
+import { POLLING_TIMEOUT_MS } from '../polling/poller';
 
 /**
  * Reads one PID with a plain request, for as long as a passing fault can last. An error in the
@@ -31,4 +32,15 @@ export async function readWithRetries(
 
 export async function canReadPid(client: Elm327Client, pid: Pid): Promise<boolean> {
   return (await readWithRetries(client, pid)).error === null;
+}
+
+/**
+ * Gives a request that may be unsupported two attempts. A plain request comes between them, and
+ * waits out any fault that affects every request.
+ */
+export async function tryRequest(client: Elm327Client, request: PidRequest): Promise<ReadResult> {
+  const result = await client.readPids(request, POLLING_TIMEOUT_MS);
+  if (result.error === null) return result;
+  await readWithRetries(client, RPM_PID);
+  return client.readPids(request, POLLING_TIMEOUT_MS);
 }
