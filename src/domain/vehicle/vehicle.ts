@@ -37,6 +37,14 @@ export interface Vehicle extends VehicleProfile {
   gears: readonly GearEntry[];
 }
 
+export type ProfileValues = Omit<VehicleProfile, 'id' | 'isActive' | 'createdAt' | 'updatedAt'>;
+export type GearValues = Omit<GearEntry, 'id' | 'profileId'>;
+
+/** The editable part of a vehicle. */
+export interface VehicleValues extends ProfileValues {
+  gears: readonly GearValues[];
+}
+
 /** A gear whose ratio is known. */
 export interface GearRatio {
   gear: number;
@@ -45,7 +53,7 @@ export interface GearRatio {
 }
 
 /** Returns the gears that have a ratio, in gear order. */
-export function getGearRatios(vehicle: Vehicle): GearRatio[] {
+export function getGearRatios(vehicle: Pick<VehicleValues, 'gears'>): GearRatio[] {
   return vehicle.gears.flatMap(({ gear, rpmPerKmh, windowPct }) =>
     rpmPerKmh === null ? [] : [{ gear, rpmPerKmh, windowPct }],
   );

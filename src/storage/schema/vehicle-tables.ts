@@ -1,9 +1,12 @@
+import { sql } from 'drizzle-orm';
 import { integer, real, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
 import { SETUP_METHODS } from '../../domain/vehicle/vehicle';
 
+const RANDOM_ID = sql`(lower(hex(randomblob(16))))`;
+
 export const vehicleProfiles = sqliteTable('vehicle_profiles', {
-  id: text('id').primaryKey(),
+  id: text('id').primaryKey().default(RANDOM_ID),
   name: text('name').notNull(),
   method: text('method', { enum: SETUP_METHODS }).notNull(),
   gearCount: integer('gear_count').notNull(),
@@ -21,7 +24,7 @@ export const vehicleProfiles = sqliteTable('vehicle_profiles', {
 export const gearEntries = sqliteTable(
   'gear_entries',
   {
-    id: text('id').primaryKey(),
+    id: text('id').primaryKey().default(RANDOM_ID),
     profileId: text('profile_id')
       .notNull()
       .references(() => vehicleProfiles.id, { onDelete: 'cascade' }),
