@@ -11,6 +11,7 @@ const TRANSFORMED_PACKAGES = [
   'jose',
   'd3-',
   'internmap',
+  'cookie/',
 ];
 const transformIgnorePatterns = [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`];
 
@@ -22,6 +23,7 @@ function createPlatformProject(platform) {
     roots: ['<rootDir>/test'],
     testMatch: ['**/*.test.tsx', '**/native/**/*.test.ts'],
     resolver: 'react-native-worklets/jest/resolver',
+    transform: { '\\.mjs$': 'babel-jest' },
     setupFilesAfterEnv: ['<rootDir>/test/support/setup-platform.ts'],
     transformIgnorePatterns,
   };

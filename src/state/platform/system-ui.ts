@@ -11,14 +11,16 @@ export interface SharedFile {
   content: string;
 }
 
+export type SystemSettingsPage = 'app' | 'bluetooth' | 'location';
+
 export interface SystemUi {
   /** Shows the system alert for a destructive action, and resolves to true if the user confirms. */
   requestConfirmation(request: ConfirmationRequest): Promise<boolean>;
   /** Opens the share sheet. */
   shareFile(file: SharedFile): Promise<void>;
-  openSystemSettings(page: 'app' | 'bluetooth' | 'location'): void;
+  openSystemSettings(page: SystemSettingsPage): void;
   playHaptic(): void;
   isInForeground(): boolean;
-  /** A system dialog over the app does not count as background. Returns an unsubscribe function. */
+  /** Android also reports a system dialog as background. Returns an unsubscribe function. */
   subscribeToForeground(listener: (isInForeground: boolean) => void): () => void;
 }

@@ -1,0 +1,2 @@
+/** The preview's entries in localStorage. */
+export const STORAGE_KEYS = { database: 'database', simulation: 'simulation' } as const;

@@ -1,0 +1,1 @@
+export { JustDriveScreen as default } from '../../screens/just-drive/just-drive-screen';

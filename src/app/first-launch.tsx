@@ -1,0 +1,1 @@
+export { FirstLaunchScreen as default } from '../screens/safety/first-launch-screen';

@@ -1,0 +1,77 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useCallback, useState, type ComponentType, type ReactElement } from 'react';
+
+import { getRatioTable, type RatioTable } from '../../../domain/learning/ratio-table';
+import type { Vehicle } from '../../../domain/vehicle/vehicle';
+import { useAppState, useVehicles } from '../../../state/app-state-context';
+import {
+  createLearningSession,
+  type LearningSession,
+} from '../../../state/learning/learning-session';
+import { useActiveEffect } from '../../../state/use-active-effect';
+import { Button } from '../../../ui/controls/button';
+import { Screen } from '../../../ui/layout/screen';
+import { StatusView } from '../../../ui/layout/status-view';
+import { useGoBack } from '../../../ui/layout/use-go-back';
+import { HPattern } from '../../../ui/motifs/h-pattern';
+
+export interface LearningDriveProps {
+  title: string;
+  session: LearningSession;
+  /** The drive learns the blank gears. */
+  storedRatios: RatioTable;
+}
+
+interface LearningRouteProps {
+  title: string;
+  Drive: ComponentType<LearningDriveProps>;
+}
+
+/** Starts `Drive` for the vehicle that the route's `vehicleId` names. */
+export function LearningRoute({ title, Drive }: LearningRouteProps): ReactElement {
+  const { vehicleId } = useLocalSearchParams<{ vehicleId?: string }>();
+  const vehicle = useVehicles().find(({ id }) => id === vehicleId);
+  const goBack = useGoBack();
+
+  if (vehicle?.method === 'learned') {
+    return <VehicleLearning key={vehicle.id} title={title} Drive={Drive} vehicle={vehicle} />;
+  }
+  return (
+    <Screen title={title} backButton="close" footer={<Button label="Go back" onPress={goBack} />}>
+      <StatusView
+        illustration={<HPattern gearCount={6} getMark={() => 'unknown'} />}
+        title="No vehicle to learn"
+        message="Open a vehicle under Vehicles, choose Learned and start from there."
+      />
+    </Screen>
+  );
+}
+
+function VehicleLearning({
+  title,
+  Drive,
+  vehicle,
+}: LearningRouteProps & { vehicle: Vehicle }): ReactElement {
+  const appState = useAppState();
+  const [session] = useState(() => createLearningSession(appState, vehicle));
+  const [storedRatios, setStoredRatios] = useState(() => getRatioTable(vehicle));
+  useActiveEffect(useCallback(() => () => appState.audioOutput.stopSpeaking(), [appState]));
+
+  if (storedRatios.includes(null)) {
+    return <Drive title={title} session={session} storedRatios={storedRatios} />;
+  }
+  const learnAgain = (): void => setStoredRatios(storedRatios.map(() => null));
+  return (
+    <Screen
+      title={title}
+      backButton="close"
+      footer={<Button label="Learn them again" onPress={learnAgain} />}
+    >
+      <StatusView
+        illustration={<HPattern gearCount={vehicle.gearCount} getMark={() => 'learned'} />}
+        title="Every gear has a ratio"
+        message="If you learn them again, each new ratio replaces the stored one as soon as it’s measured."
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import Unplug from 'lucide-react-native/icons/unplug';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useSnapshot } from 'valtio';
+
+import { useAppState } from '../../../state/app-state-context';
+import { useAdapterConnection } from '../../../state/connection/use-adapter-connection';
+import { useActiveEffect } from '../../../state/use-active-effect';
+import { IconButton } from '../../../ui/controls/icon-button';
+import { Icon } from '../../../ui/icon';
+import { Screen } from '../../../ui/layout/screen';
+import { useIsLandscape } from '../../../ui/layout/use-is-landscape';
+import { KeepAwake } from '../keep-awake';
+import { LiveLayout, type LiveLayoutProps } from './live-layout';
+import { NotConnectedActions, NotConnectedView } from './not-connected';
+import { ProgressRing } from './progress-ring';
+
+const SAVE_WARNING = { title: 'Couldn’t save', detail: 'Carry on, and try again at the end.' };
+
+interface LiveScreenProps extends LiveLayoutProps {
+  title: string;
+  /** Follows the car until the returned function is called; must be memoised. */
+  start: () => () => void;
+  footer: ReactNode;
+  /** An action that needs no connection. */
+  offlineAction?: ReactNode;
+}
+
+/** A learning drive under way. It connects by itself and shows its content once connected. */
+export function LiveScreen({
+  title,
+  start,
+  footer,
+  offlineAction,
+  ...layout
+}: LiveScreenProps): ReactElement {
+  const { connection, entitlement } = useAppState();
+  const { status } = useSnapshot(connection.state);
+  const { isMuted, hasSaveFailed } = useSnapshot(layout.session.state);
+  const isLandscape = useIsLandscape();
+  const isLive = status.phase === 'ready' || status.phase === 'reconnecting';
+  useAdapterConnection();
+  useActiveEffect(start);
+  useEffect(() => entitlement.deferUpdates(), [entitlement]);
+
+  return (
+    <Screen
+      title={title}
+      backButton="close"
+      isWide={isLandscape}
+      headerAction={
+        <IconButton
+          label={isMuted ? 'Unmute prompts' : 'Mute prompts'}
+          icon={isMuted ? VolumeX : Volume2}
+          onPress={layout.session.toggleMute}
+        />
+      }
+      footer={isLive ? footer : <NotConnectedActions>{offlineAction}</NotConnectedActions>}
+    >
+      <KeepAwake />
+      {status.phase === 'ready' && (
+        <LiveLayout {...layout} warning={layout.warning ?? (hasSaveFailed ? SAVE_WARNING : null)} />
+      )}
+      {status.phase === 'reconnecting' && (
+        <LiveLayout
+          {...layout}
+          prompt={{ title: 'Connection lost', detail: '' }}
+          warning={{ title: 'Reconnecting…', detail: 'The gears you have finished are kept.' }}
+          renderDial={(size) => (
+            <ProgressRing size={size} progress={0}>
+              <Icon source={Unplug} size={size / 3} colour="amber" />
+            </ProgressRing>
+          )}
+        />
+      )}
+      {!isLive && <NotConnectedView />}
+    </Screen>
+  );
+}
