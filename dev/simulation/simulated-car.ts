@@ -1,5 +1,6 @@
 import { createDriveCycle } from '../../src/domain/demo/drive-cycle';
 import { getGearRatios, REDLINE_PRESETS_RPM, type Vehicle } from '../../src/domain/vehicle/vehicle';
+import { createLearningDriver } from '../vehicle/learning-driver';
 import type { VehicleModel } from '../vehicle/vehicle-model';
 import type { CarSettings } from './simulation-settings';
 
@@ -66,6 +67,8 @@ function createBehaviourModel(
   switch (settings.behaviour) {
     case 'drive-cycle':
       return createDriveCycle({ rpmPerKmh, idleRpm, shiftRpm, blipErrorsRpm: [0, -450, 60, 450] });
+    case 'learning-drive':
+      return createLearningDriver({ rpmPerKmh, idleRpm });
     case 'parked':
       return () => ({ rpm: idleRpm, speedKmh: 0, throttlePct: 13 });
     case 'fixed':

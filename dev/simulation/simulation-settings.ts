@@ -2,7 +2,7 @@ import type { MotionAvailability } from '../../src/state/platform/motion-sensor'
 import { createAdapterSettings, type AdapterSettings } from '../adapter/adapter-settings';
 import { createPurchaseSettings, type PurchaseSettings } from '../purchases/purchase-settings';
 
-export const CAR_BEHAVIOURS = ['drive-cycle', 'parked', 'fixed'] as const;
+export const CAR_BEHAVIOURS = ['drive-cycle', 'learning-drive', 'parked', 'fixed'] as const;
 
 export interface CarSettings {
   behaviour: (typeof CAR_BEHAVIOURS)[number];

@@ -3,6 +3,10 @@ import type { AppDependencies } from './app-dependencies';
 import { createConnectionStore, type ConnectionStore } from './connection/connection-store';
 import { createDeviceScanner, type DeviceScanner } from './connection/device-scanner';
 import { createForegroundState, type ForegroundState } from './foreground-state';
+import {
+  createRatioCorrectionStore,
+  type RatioCorrectionStore,
+} from './learning/ratio-correction-store';
 import { createPracticeHistory, type PracticeHistory } from './practice/practice-history';
 import { createEntitlementStore, type EntitlementStore } from './purchases/entitlement-store';
 import { createSettingsStore, type SettingsStore } from './settings-store';
@@ -18,6 +22,7 @@ export interface AppState extends Pick<
   connection: ConnectionStore;
   entitlement: EntitlementStore;
   practice: PracticeHistory;
+  ratioCorrection: RatioCorrectionStore;
   createScanner(): DeviceScanner;
 }
 
@@ -42,6 +47,7 @@ export async function createAppState(dependencies: AppDependencies): Promise<App
     connection,
     entitlement,
     practice: createPracticeHistory(database),
+    ratioCorrection: createRatioCorrectionStore(database, vehicles),
     createScanner: () => createDeviceScanner(bleCentral),
   };
 }

@@ -1,3 +1,4 @@
+import type { VehicleValues } from '../vehicle/vehicle';
 import { isSameGear } from './same-gear';
 
 /** Each gear's rpm per km/h at index `gear - 1`, or null if unknown. Its length is the gear count. */
@@ -28,4 +29,17 @@ export function findOrderConflict(
     const isInOrder = known.gear < gear ? known.rpmPerKmh > rpmPerKmh : known.rpmPerKmh < rpmPerKmh;
     return !isInOrder || isSameGear(known.rpmPerKmh, rpmPerKmh);
   });
+}
+
+export function getRatioTable(vehicle: Pick<VehicleValues, 'gears'>): RatioTable {
+  return vehicle.gears.map(({ rpmPerKmh }) => rpmPerKmh);
+}
+
+export function setRatio(table: RatioTable, { gear, rpmPerKmh }: NumberedRatio): RatioTable {
+  return table.map((ratio, index) => (index === gear - 1 ? rpmPerKmh : ratio));
+}
+
+/** Rounds a measured ratio to the precision that Vehicle Setup displays. */
+export function roundRatio(rpmPerKmh: number): number {
+  return Number(rpmPerKmh.toFixed(2));
 }

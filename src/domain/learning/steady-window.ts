@@ -2,8 +2,8 @@ import { sum } from 'd3-array';
 
 import type { LiveSample } from '../sampling/live-sample';
 
-/** Samples further apart than this say nothing about the time between them. */
-export const MAX_SAMPLE_GAP_MS = 1500;
+/** Even the slowest working link delivers a sample this often: three requests of 1 s each. */
+export const MAX_SAMPLE_GAP_MS = 3000;
 
 /** Consecutive samples, oldest first. Its owner ends it after some seconds, which bounds it. */
 export type SteadyWindow = readonly LiveSample[];

@@ -19,6 +19,7 @@ import { ActiveVehicleCard } from './active-vehicle-card';
 import { ConnectionPill } from './connection-pill';
 import { HomeMenu } from './home-menu';
 import { NoVehicleCard } from './no-vehicle-card';
+import { RatioCorrectionCard } from './ratio-correction-card';
 
 export function HomeScreen(): ReactElement {
   const { practice } = useAppState();
@@ -39,6 +40,7 @@ export function HomeScreen(): ReactElement {
       <View style={[styles.panes, isLandscape && styles.landscapePanes]}>
         <View style={[styles.panes, isLandscape && styles.landscapePane]}>
           <ConnectionPill />
+          <RatioCorrectionCard />
           {vehicle ? (
             <ActiveVehicleCard vehicle={vehicle} trend={overview?.trend ?? []} />
           ) : (

@@ -17,7 +17,7 @@ export function createVehicleSource(
   settings: Pick<Settings, 'ledFullRpm' | 'toleranceRpm' | 'peakHoldS'>,
   recording: PracticeRecording,
 ): DriveSource {
-  const { connection, entitlement, motionSensor } = appState;
+  const { connection, entitlement, motionSensor, ratioCorrection } = appState;
   const config = {
     gearRatios: getGearRatios(vehicle),
     idleRpm: vehicle.idleRpm,
@@ -28,9 +28,11 @@ export function createVehicleSource(
     playShiftTone(appState, downshift.result);
     if (entitlement.state.isUnlocked) recording.addShift(downshift);
   });
+  const ratioRecorder = ratioCorrection.createRecorder(vehicle);
 
   function addSample(sample: LiveSample): void {
     session.addSample({ ...sample, accelG: session.state.accelG });
+    ratioRecorder.addSample(sample);
     if (session.state.gear !== null && entitlement.state.isUnlocked) recording.start();
   }
 
@@ -56,6 +58,7 @@ export function createVehicleSource(
         unsubscribeFromStatus();
         unsubscribeFromSamples();
         session.setConnection('idle');
+        ratioRecorder.save();
       };
     },
   };

@@ -2,7 +2,13 @@ import { sort } from 'd3-array';
 
 import type { LiveSample } from '../../sampling/live-sample';
 import { createRatioMeter } from '../measurement/ratio-meter';
-import { findOrderConflict, listBlankGears, type RatioTable } from '../ratio-table';
+import {
+  findOrderConflict,
+  listBlankGears,
+  setRatio,
+  type NumberedRatio,
+  type RatioTable,
+} from '../ratio-table';
 import { numberClusters } from './gear-numbering';
 
 /** A briefer ratio helps to number the others, but is too rough to be stored. */
@@ -24,22 +30,18 @@ export interface LearningResult {
 export interface RatioLearner {
   /** Returns true if the result may have changed. */
   addSample(sample: LiveSample): boolean;
-  /** Fixes the number of an ambiguous ratio, which may settle others. */
-  assignGear(gear: number, rpmPerKmh: number): void;
-  getResult(): LearningResult;
+  /** `assignedRatios` are ambiguous ratios that the driver numbered, which may settle others. */
+  getResult(assignedRatios?: readonly NumberedRatio[]): LearningResult;
 }
 
 /** Learns the blank gears of `storedRatios` from ordinary driving, in constant memory. */
 export function createRatioLearner(storedRatios: RatioTable): RatioLearner {
   const meter = createRatioMeter();
-  const fixedRatios = [...storedRatios];
 
   return {
     addSample: meter.addSample,
-    assignGear(gear, rpmPerKmh) {
-      fixedRatios[gear - 1] = rpmPerKmh;
-    },
-    getResult() {
+    getResult(assignedRatios = []) {
+      const fixedRatios = assignedRatios.reduce(setRatio, storedRatios);
       const ratios = [...fixedRatios];
       const unnumberedRatios: number[] = [];
       for (const { cluster, gear } of numberClusters(meter.clusters, fixedRatios)) {
@@ -48,13 +50,26 @@ export function createRatioLearner(storedRatios: RatioTable): RatioLearner {
         else ratios[gear - 1] = cluster.rpmPerKmh;
       }
       const ambiguousRatios = sort(unnumberedRatios, (rpmPerKmh) => -rpmPerKmh)
-        .map((rpmPerKmh) => ({ rpmPerKmh, possibleGears: listPossibleGears(ratios, rpmPerKmh) }))
+        .map((rpmPerKmh) => ({
+          rpmPerKmh,
+          possibleGears: listPossibleGears(ratios, rpmPerKmh, unnumberedRatios),
+        }))
         .filter(({ possibleGears }) => possibleGears.length > 0);
       return { rpmPerKmh: ratios, ambiguousRatios };
     },
   };
 }
 
-function listPossibleGears(ratios: RatioTable, rpmPerKmh: number): number[] {
-  return listBlankGears(ratios).filter((gear) => !findOrderConflict(ratios, { gear, rpmPerKmh }));
+/** Leaves room for the other unnumbered ratios, unless there are more of them than blank gears. */
+function listPossibleGears(
+  ratios: RatioTable,
+  rpmPerKmh: number,
+  unnumberedRatios: readonly number[],
+): number[] {
+  const blankGears = listBlankGears(ratios);
+  const shorterCount = unnumberedRatios.filter((other) => other > rpmPerKmh).length;
+  const spareCount = blankGears.length - unnumberedRatios.length;
+  const gears =
+    spareCount < 0 ? blankGears : blankGears.slice(shorterCount, shorterCount + spareCount + 1);
+  return gears.filter((gear) => !findOrderConflict(ratios, { gear, rpmPerKmh }));
 }

@@ -11,11 +11,12 @@ const SPEED_TOLERANCE_KMH = 1;
 const MIN_RISING_DURATION_MS = 1000;
 /** A free engine's falling revs can follow a braking car by coincidence, until they reach idle. */
 const MIN_FALLING_DURATION_MS = 3000;
-const MIN_SAMPLE_COUNT = 4;
-const MIN_SPEED_CHANGE_KMH = 4;
+export const MIN_RUN_SAMPLE_COUNT = 4;
+const MIN_SPEED_CHANGE_KMH = 3;
 const MIN_EXPLAINED_VARIANCE = 0.85;
 /** A car does not coast at one speed for this long with its engine above a fast idle. */
-const CRUISE_DURATION_MS = 15_000;
+const CRUISE_DURATION_MS = 10_000;
+const MIN_CRUISE_SPEED_KMH = 20;
 const MIN_CRUISE_RPM = 1500;
 
 /** Running sums over consecutive samples that share one ratio. */
@@ -97,11 +98,14 @@ export function isRunEngaged(run: RatioRun): boolean {
   const durationMs = getRunDurationMs(run);
   const meanRpm = getMeanRpm(run);
   const minDurationMs = meanRpm > run.startRpm ? MIN_RISING_DURATION_MS : MIN_FALLING_DURATION_MS;
-  if (durationMs < minDurationMs || run.sampleCount < MIN_SAMPLE_COUNT) return false;
+  if (durationMs < minDurationMs || run.sampleCount < MIN_RUN_SAMPLE_COUNT) return false;
   const isProportional =
     run.maxSpeedKmh - run.minSpeedKmh >= MIN_SPEED_CHANGE_KMH &&
     getExplainedVariance(run) >= MIN_EXPLAINED_VARIANCE;
-  const isCruise = durationMs >= CRUISE_DURATION_MS && meanRpm >= MIN_CRUISE_RPM;
+  const isCruise =
+    durationMs >= CRUISE_DURATION_MS &&
+    run.minSpeedKmh >= MIN_CRUISE_SPEED_KMH &&
+    meanRpm >= MIN_CRUISE_RPM;
   return isProportional || isCruise;
 }
 

@@ -4,6 +4,7 @@ import {
   extendRun,
   getRunDurationMs,
   isRunEngaged,
+  MIN_RUN_SAMPLE_COUNT,
   startRun,
   type RatioRun,
 } from './ratio-run';
@@ -11,7 +12,8 @@ import {
 /** A longer run is reported in parts, so that a gear is found while the car is still in it. */
 const MAX_RUN_DURATION_MS = 4000;
 const MAX_STANDSTILL_SPEED_KMH = 2;
-/** An upshift from 1st divides RPM by more than this. */
+/** An upshift from 1st happens above this speed and divides RPM by more than this factor. */
+const MIN_UPSHIFT_SPEED_KMH = 10;
 const MAX_PULL_AWAY_RPM_DROP = 1.3;
 
 export interface EngagedRun extends RatioRun {
@@ -27,17 +29,30 @@ export interface RunDetector {
 export function createRunDetector(): RunDetector {
   let run: RatioRun | null = null;
   let isPullAway = false;
+  let wasOutlier = false;
   /** Infinite except between a standstill and the first engaged run after it. */
   let peakRpmSinceStandstill = Infinity;
 
+  function trackPeakRpm({ rpm, speedKmh }: LiveSample): void {
+    if (speedKmh <= MAX_STANDSTILL_SPEED_KMH) peakRpmSinceStandstill = 0;
+    if (speedKmh >= MIN_UPSHIFT_SPEED_KMH) {
+      peakRpmSinceStandstill = Math.max(peakRpmSinceStandstill, rpm);
+    }
+  }
+
+  /** Returns false if `sample` ends the run. An established run skips a single outlier. */
+  function continueRun(currentRun: RatioRun, sample: LiveSample): boolean {
+    const isFitting = canExtendRun(currentRun, sample);
+    if (isFitting) extendRun(currentRun, sample);
+    wasOutlier = !isFitting && !wasOutlier && currentRun.sampleCount >= MIN_RUN_SAMPLE_COUNT;
+    return isFitting || wasOutlier;
+  }
+
   return {
     addSample(sample) {
-      const isStandstill = sample.speedKmh <= MAX_STANDSTILL_SPEED_KMH;
-      peakRpmSinceStandstill = isStandstill ? 0 : Math.max(peakRpmSinceStandstill, sample.rpm);
-      if (run && canExtendRun(run, sample) && !isRunComplete(run)) {
-        extendRun(run, sample);
-        return null;
-      }
+      trackPeakRpm(sample);
+      if (run && !isRunComplete(run) && continueRun(run, sample)) return null;
+
       const engagedRun = run && isRunEngaged(run) ? { ...run, isPullAway } : null;
       if (engagedRun) peakRpmSinceStandstill = Infinity;
       run = startRun(sample);

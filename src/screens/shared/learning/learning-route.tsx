@@ -12,8 +12,8 @@ import { useActiveEffect } from '../../../state/use-active-effect';
 import { Button } from '../../../ui/controls/button';
 import { Screen } from '../../../ui/layout/screen';
 import { StatusView } from '../../../ui/layout/status-view';
-import { useGoBack } from '../../../ui/layout/use-go-back';
 import { HPattern } from '../../../ui/motifs/h-pattern';
+import { NotFoundScreen } from '../../launch/not-found-screen';
 
 export interface LearningDriveProps {
   title: string;
@@ -31,20 +31,8 @@ interface LearningRouteProps {
 export function LearningRoute({ title, Drive }: LearningRouteProps): ReactElement {
   const { vehicleId } = useLocalSearchParams<{ vehicleId?: string }>();
   const vehicle = useVehicles().find(({ id }) => id === vehicleId);
-  const goBack = useGoBack();
-
-  if (vehicle?.method === 'learned') {
-    return <VehicleLearning key={vehicle.id} title={title} Drive={Drive} vehicle={vehicle} />;
-  }
-  return (
-    <Screen title={title} backButton="close" footer={<Button label="Go back" onPress={goBack} />}>
-      <StatusView
-        illustration={<HPattern gearCount={6} getMark={() => 'unknown'} />}
-        title="No vehicle to learn"
-        message="Open a vehicle under Vehicles, choose Learned and start from there."
-      />
-    </Screen>
-  );
+  if (vehicle?.method !== 'learned') return <NotFoundScreen />;
+  return <VehicleLearning key={vehicle.id} title={title} Drive={Drive} vehicle={vehicle} />;
 }
 
 function VehicleLearning({

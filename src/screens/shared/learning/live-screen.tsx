@@ -11,9 +11,9 @@ import { IconButton } from '../../../ui/controls/icon-button';
 import { Icon } from '../../../ui/icon';
 import { Screen } from '../../../ui/layout/screen';
 import { useIsLandscape } from '../../../ui/layout/use-is-landscape';
+import { ConnectionScreen } from '../connection-screen';
 import { KeepAwake } from '../keep-awake';
 import { LiveLayout, type LiveLayoutProps } from './live-layout';
-import { NotConnectedActions, NotConnectedView } from './not-connected';
 import { ProgressRing } from './progress-ring';
 
 const SAVE_WARNING = { title: 'Couldn’t save', detail: 'Carry on, and try again at the end.' };
@@ -23,27 +23,26 @@ interface LiveScreenProps extends LiveLayoutProps {
   /** Follows the car until the returned function is called; must be memoised. */
   start: () => () => void;
   footer: ReactNode;
-  /** An action that needs no connection. */
-  offlineAction?: ReactNode;
 }
 
 /** A learning drive under way. It connects by itself and shows its content once connected. */
-export function LiveScreen({
-  title,
-  start,
-  footer,
-  offlineAction,
-  ...layout
-}: LiveScreenProps): ReactElement {
+export function LiveScreen({ title, start, footer, ...layout }: LiveScreenProps): ReactElement {
   const { connection, entitlement } = useAppState();
   const { status } = useSnapshot(connection.state);
   const { isMuted, hasSaveFailed } = useSnapshot(layout.session.state);
   const isLandscape = useIsLandscape();
-  const isLive = status.phase === 'ready' || status.phase === 'reconnecting';
   useAdapterConnection();
   useActiveEffect(start);
   useEffect(() => entitlement.deferUpdates(), [entitlement]);
 
+  if (status.phase !== 'ready' && status.phase !== 'reconnecting') {
+    return (
+      <>
+        {status.phase !== 'failed' && <KeepAwake />}
+        <ConnectionScreen title={title} backButton="close" />
+      </>
+    );
+  }
   return (
     <Screen
       title={title}
@@ -56,13 +55,12 @@ export function LiveScreen({
           onPress={layout.session.toggleMute}
         />
       }
-      footer={isLive ? footer : <NotConnectedActions>{offlineAction}</NotConnectedActions>}
+      footer={footer}
     >
       <KeepAwake />
-      {status.phase === 'ready' && (
+      {status.phase === 'ready' ? (
         <LiveLayout {...layout} warning={layout.warning ?? (hasSaveFailed ? SAVE_WARNING : null)} />
-      )}
-      {status.phase === 'reconnecting' && (
+      ) : (
         <LiveLayout
           {...layout}
           prompt={{ title: 'Connection lost', detail: '' }}
@@ -74,7 +72,6 @@ export function LiveScreen({
           )}
         />
       )}
-      {!isLive && <NotConnectedView />}
     </Screen>
   );
 }
