@@ -96,7 +96,9 @@ export function createEntitlementStore({
     if (!restoreCode) return 'not-found';
     const record = await purchaseStore.restore(restoreCode).catch(() => null);
     if (!record) return 'store-unavailable';
-    return (await cache.applyRecord(restoreCode, record)) ?? RESTORE_RESULTS[record.status];
+    const hasPaymentSettled = state.purchaseStatus === 'pending' && record.status === 'paid';
+    const result = hasPaymentSettled ? 'purchased' : RESTORE_RESULTS[record.status];
+    return (await cache.applyRecord(restoreCode, record)) ?? result;
   }
 
   return {

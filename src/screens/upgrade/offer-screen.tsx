@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import { Fragment, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSnapshot } from 'valtio';
+
+import { useAppState } from '../../state/app-state-context';
+import type { EntitlementState, PurchaseResult } from '../../state/purchases/entitlement-state';
+import { AppText } from '../../ui/app-text';
+import { Button } from '../../ui/controls/button';
+import { Columns } from '../../ui/layout/columns';
+import { Notice } from '../../ui/layout/notice';
+import { Screen } from '../../ui/layout/screen';
+import { useIsLandscape } from '../../ui/layout/use-is-landscape';
+import { SPACING } from '../../ui/tokens';
+import { RESULT_TEXTS } from '../shared/purchase/result-text';
+import { BuyButton } from './buy-button';
+import { FeatureCards } from './feature-cards';
+
+/** Returns the last operation's result, or else one that came about in the background. */
+function selectResult({
+  result,
+  productState,
+  purchaseStatus,
+}: EntitlementState): PurchaseResult | null {
+  if (result) return result;
+  if (productState.phase === 'unavailable') return 'store-unavailable';
+  if (purchaseStatus === 'revoked') return 'revoked';
+  return purchaseStatus === 'failed' ? 'payment-failed' : null;
+}
+
+export function OfferScreen(): ReactElement {
+  const state = useSnapshot(useAppState().entitlement.state);
+  const result = selectResult(state);
+  const ButtonGroup = useIsLandscape() ? Columns : Fragment;
+
+  return (
+    <Screen
+      // A new key scrolls back to the top, where the result appears.
+      key={result}
+      title="Upgrade"
+      footer={
+        <ButtonGroup>
+          <BuyButton />
+          <Button
+            label="Restore"
+            variant="plain"
+            isDisabled={state.operation === 'purchase'}
+            onPress={() => router.navigate('/restore')}
+          />
+        </ButtonGroup>
+      }
+    >
+      <View style={styles.headline}>
+        {result ? (
+          <Notice {...RESULT_TEXTS[result]} />
+        ) : (
+          <>
+            <AppText role="heading" variant="display">
+              Practise every{'\n'}downshift
+            </AppText>
+            <AppText variant="lead" colour="muted">
+              One purchase. No subscription, no account.
+            </AppText>
+          </>
+        )}
+      </View>
+      <FeatureCards />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // As high as the headline, so that the cards stay in place when a result replaces it.
+  headline: { minHeight: 114, justifyContent: 'center', gap: SPACING.tight },
+});
