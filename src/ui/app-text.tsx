@@ -31,6 +31,8 @@ interface AppTextProps extends TextProps {
   colour?: ColourName;
   weight?: keyof typeof FONTS;
   align?: TextStyle['textAlign'];
+  /** Follows a figure, small and muted. */
+  unit?: string;
 }
 
 export function AppText({
@@ -38,7 +40,9 @@ export function AppText({
   colour = 'text',
   weight,
   align,
+  unit,
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactElement {
   const variantStyle = VARIANT_STYLES[variant];
@@ -54,10 +58,18 @@ export function AppText({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {children}
+      {unit !== undefined && (
+        <Text style={[styles.unit, variant === 'hero' && styles.heroUnit]}>{` ${unit}`}</Text>
+      )}
+    </Text>
   );
 }
 
 const styles = StyleSheet.create({
   base: { fontVariant: ['tabular-nums'], includeFontPadding: false },
+  // No line height: on Android, that of a nested span would apply to the whole line and clip it.
+  unit: { color: COLOURS.muted, fontFamily: FONTS.medium, fontSize: 15 },
+  heroUnit: { fontSize: 32 },
 });

@@ -92,7 +92,8 @@ const styles = StyleSheet.create({
     width: '100%',
     height: TRACK_HEIGHT,
     borderRadius: 10,
-    backgroundColor: COLOURS.surface,
+    // Translucent, so that the track shows both on black and on a card.
+    backgroundColor: `${COLOURS.muted}1F`,
   },
   matchedOutline: { borderWidth: 2, borderColor: COLOURS.green, backgroundColor: 'transparent' },
   tolerance: { position: 'absolute', height: TRACK_HEIGHT, backgroundColor: COLOURS.green },

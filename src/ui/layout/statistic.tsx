@@ -15,9 +15,8 @@ interface StatisticProps {
 export function Statistic({ value, unit, label, colour }: StatisticProps): ReactElement {
   return (
     <View accessible aria-label={`${label}: ${value} ${unit}`}>
-      <AppText variant="display" weight="semibold" colour={colour}>
+      <AppText variant="display" weight="semibold" colour={colour} unit={unit}>
         {value}
-        <AppText colour="muted" style={{ lineHeight: undefined }}>{` ${unit}`}</AppText>
       </AppText>
       <AppText variant="caption" colour="muted">
         {label}

@@ -1,0 +1,1 @@
+export { VehicleSetupScreen as default } from '../../screens/vehicle-setup/vehicle-setup-screen';
