@@ -17,6 +17,7 @@ export interface ConnectionState {
 }
 
 export type AdapterFailure = Extract<ConnectionStatus, { phase: 'failed' }>['failure'];
+export type AdapterLink = Extract<ConnectionStatus, { phase: 'ready' }>['link'];
 
 /** Settings cannot be opened while this is true. */
 export function isSpeedLocked({ lastSample }: ConnectionState): boolean {

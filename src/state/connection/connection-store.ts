@@ -19,6 +19,8 @@ export interface ConnectionStore {
   requestPolling(): () => void;
   /** Returns an unsubscribe function. */
   subscribeToSamples(listener: (sample: LiveSample) => void): () => void;
+  /** Never prompts. */
+  isBluetoothAvailable(): Promise<boolean>;
   getTrafficLog(): string;
 }
 
@@ -77,13 +79,18 @@ export function createConnectionStore(
   /** Only checks: a permission prompt would send the app to the background and so loop. */
   async function retryIfBluetoothIsAvailable(): Promise<void> {
     if (state.status.phase !== 'failed' || !isPollingNeeded()) return;
-    const availability = await bleCentral.checkAvailability();
-    if (availability === 'available' && state.adapter) connection.connect(state.adapter.id);
+    if ((await isBluetoothAvailable()) && state.adapter) connection.connect(state.adapter.id);
+  }
+
+  async function isBluetoothAvailable(): Promise<boolean> {
+    return (await bleCentral.checkAvailability()) === 'available';
   }
 
   async function connect(adapter: AdapterIdentity): Promise<void> {
+    state.adapter = ref(adapter);
     const availability = await bleCentral.requestAvailability();
-    state.adapter = adapter;
+    const wasCancelled = state.adapter !== adapter;
+    if (wasCancelled) return;
     if (availability === 'available') connection.connect(adapter.id);
     else setStatus({ phase: 'failed', failure: { kind: 'bluetooth-unavailable', availability } });
   }
@@ -121,6 +128,7 @@ export function createConnectionStore(
       sampleListeners.add(listener);
       return () => sampleListeners.delete(listener);
     },
+    isBluetoothAvailable,
     getTrafficLog: () => connection.getTrafficLog(),
   };
 }

@@ -1,0 +1,92 @@
+import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAppState } from '../../state/app-state-context';
+import { isSpeedLocked } from '../../state/connection/connection-state';
+import { useSelector } from '../../state/use-selector';
+import { AppText } from '../../ui/app-text';
+import { Button } from '../../ui/controls/button';
+import { Columns } from '../../ui/layout/columns';
+import { useGoBack } from '../../ui/layout/use-go-back';
+import { COLOURS, SIZES, SPACING } from '../../ui/tokens';
+
+const OVERLAY_DURATION_MS = 3000;
+
+/** A tap anywhere shows Exit and Settings for three seconds. */
+export function DriveOverlay(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const goBack = useGoBack();
+  // The lock follows the real car alone, so the demo car's speed never sets it.
+  const isLocked = useSelector(useAppState().connection.state, isSpeedLocked);
+  // Counts taps since the overlay appeared, so that each one restarts the timeout.
+  const [tapCount, setTapCount] = useState(0);
+
+  useEffect(() => {
+    if (tapCount === 0) return;
+    const timer = setTimeout(() => setTapCount(0), OVERLAY_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [tapCount]);
+
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label="Show controls"
+        onPress={() => setTapCount(tapCount + 1)}
+        style={StyleSheet.absoluteFill}
+      />
+      {tapCount > 0 && (
+        <View
+          style={[
+            styles.controls,
+            {
+              paddingBottom: Math.max(insets.bottom, SPACING.gap),
+              paddingHorizontal: Math.max(insets.left, insets.right, SPACING.screen),
+            },
+          ]}
+        >
+          {isLocked && (
+            <AppText colour="muted" align="center">
+              Stop the car to open Settings
+            </AppText>
+          )}
+          <Columns>
+            <Button
+              label="Exit"
+              variant="secondary"
+              icon={X}
+              onPress={goBack}
+              style={styles.button}
+            />
+            <Button
+              label="Settings"
+              variant="secondary"
+              icon={isLocked ? Lock : SlidersHorizontal}
+              isDisabled={isLocked}
+              onPress={() => router.navigate('/settings')}
+              style={styles.button}
+            />
+          </Columns>
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    gap: SPACING.gap,
+    paddingTop: 24,
+    backgroundColor: COLOURS.background,
+  },
+  button: { minHeight: SIZES.driveButton },
+});

@@ -1,0 +1,133 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatInteger } from '../../domain/format/format-number';
+import { formatSpeed } from '../../domain/format/speed-unit';
+import { getLedLevel } from '../../domain/led-bar/led-level';
+import { GEAR_COLOURS, TYPEFACES, type Typeface } from '../../domain/settings/settings';
+import { useSettings } from '../../state/app-state-context';
+import { AppText } from '../../ui/app-text';
+import { Touchable } from '../../ui/controls/touchable';
+import { Icon } from '../../ui/icon';
+import { GearGlyph } from '../../ui/instruments/gear-glyph';
+import { GearNumber } from '../../ui/instruments/gear-number';
+import { LedBar } from '../../ui/instruments/led-bar';
+import { Card } from '../../ui/layout/card';
+import { COLOURS, GEAR_COLOUR_VALUES, RADII, SPACING } from '../../ui/tokens';
+import { useUpdateSettings } from './use-update-settings';
+
+const PREVIEW = { gear: 3, rpm: 4500, speedKmh: 88 };
+
+const TYPEFACE_LABELS: Record<Typeface, string> = {
+  analog: 'Analog',
+  racing: 'Racing',
+  seg7: '7-segment',
+  seg14: '14-segment',
+};
+
+export function AppearanceSettings(): ReactElement {
+  const settings = useSettings();
+  const updateSettings = useUpdateSettings();
+
+  return (
+    <>
+      <Card style={styles.preview}>
+        <LedBar level={getLedLevel(PREVIEW.rpm, settings)} height={12} />
+        <GearNumber symbol={PREVIEW.gear} typeface={settings.typeface} colour={settings.colour} />
+        <View style={styles.previewReadouts}>
+          <AppText variant="caption" colour="muted" maxFontSizeMultiplier={1.2}>
+            {formatSpeed(PREVIEW.speedKmh, settings.speedUnit)}
+          </AppText>
+          <AppText
+            variant="caption"
+            colour="muted"
+            maxFontSizeMultiplier={1.2}
+          >{`${formatInteger(PREVIEW.rpm)} rpm`}</AppText>
+        </View>
+      </Card>
+      <View role="radiogroup" aria-label="Typeface" style={styles.typefaces}>
+        {TYPEFACES.map((typeface) => {
+          const isSelected = typeface === settings.typeface;
+          return (
+            <Touchable
+              key={typeface}
+              role="radio"
+              label={TYPEFACE_LABELS[typeface]}
+              aria-checked={isSelected}
+              onPress={() => updateSettings({ typeface })}
+              style={[styles.typeface, isSelected && styles.selectedTypeface]}
+            >
+              <GearGlyph
+                symbol={PREVIEW.gear}
+                typeface={typeface}
+                colour={COLOURS.text}
+                style={styles.typefaceGlyph}
+              />
+              <AppText variant="caption" colour={isSelected ? 'text' : 'muted'} align="center">
+                {TYPEFACE_LABELS[typeface]}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+      <Card role="radiogroup" aria-label="Colour" style={styles.colours}>
+        {GEAR_COLOURS.map((colour) => (
+          <Touchable
+            key={colour}
+            role="radio"
+            label={colour}
+            aria-checked={colour === settings.colour}
+            onPress={() => updateSettings({ colour })}
+            style={styles.colour}
+          >
+            <View style={[styles.swatch, { backgroundColor: GEAR_COLOUR_VALUES[colour] }]}>
+              {colour === settings.colour && <Icon source={Check} colour="background" />}
+            </View>
+          </Touchable>
+        ))}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: {
+    height: 156,
+    gap: SPACING.card,
+    borderWidth: 1,
+    borderColor: COLOURS.border,
+    backgroundColor: COLOURS.background,
+  },
+  previewReadouts: {
+    position: 'absolute',
+    right: SPACING.card,
+    bottom: SPACING.gap,
+    left: SPACING.card,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+  },
+  typefaces: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  typeface: {
+    flexGrow: 1,
+    minWidth: 58,
+    gap: SPACING.tight,
+    paddingTop: SPACING.gap,
+    paddingBottom: SPACING.tight,
+    borderRadius: RADII.field,
+    borderWidth: 2,
+    borderColor: COLOURS.surface,
+    backgroundColor: COLOURS.surface,
+  },
+  selectedTypeface: { borderColor: COLOURS.text },
+  typefaceGlyph: { height: 32 },
+  colours: { flexDirection: 'row', gap: 0, padding: 6 },
+  colour: { flex: 1, alignItems: 'center', paddingVertical: 6 },
+  swatch: {
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 18,
+  },
+});
