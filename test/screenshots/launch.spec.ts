@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { test } from '../support/preview-fixture';
+import { createLearnedVehicle } from '../support/vehicle-fixtures';
 
 test('safety notice at first launch', async ({ preview }) => {
   await preview.open({ settings: { safetyAccepted: false } });
@@ -24,4 +25,12 @@ test('unknown route', async ({ preview }) => {
   await preview.open({ url: '/unknown' });
   await expect(preview.locate('Nothing here')).toBeVisible();
   await preview.saveScreenshot('launch-unknown-route', 'small');
+});
+
+test('error boundary', async ({ preview }) => {
+  // Validation refuses a ninth gear, which has no glyph, so Home fails to render it.
+  await preview.open({ vehicles: [createLearnedVehicle(Array(9).fill(null))] });
+  await expect(preview.locate('Something went wrong')).toBeVisible();
+  await preview.saveScreenshot('launch-error-boundary', 'small');
+  expect(preview.consoleErrors.splice(0).join()).toContain('Missing gear glyph');
 });

@@ -12,7 +12,8 @@ import {
 import { createPracticeRecording, type PracticeRecording } from './practice-recording';
 
 const TREND_DRIVE_COUNT = 8;
-const PAGE_SIZE = 15;
+/** A little more than one screenful. */
+export const DRIVE_PAGE_SIZE = 12;
 
 export interface PracticeOverview {
   driveCount: number;
@@ -31,8 +32,8 @@ export interface DriveReview {
 export interface PracticeHistory {
   createRecording(vehicleId: string): PracticeRecording;
   getOverview(vehicleId: string): PracticeOverview;
-  /** Returns the next page of drives, newest first. */
-  getDrivePage(vehicleId: string, beforeDriveId?: number): PracticeDrive[];
+  /** Returns up to `limit` drives, newest first. */
+  getLatestDrives(vehicleId: string, limit: number): PracticeDrive[];
   getReview(driveId: number): DriveReview | null;
   getTrace(shiftId: number): readonly TracePoint[];
   deleteDrive(driveId: number): void;
@@ -49,8 +50,7 @@ export function createPracticeHistory(database: AppDatabase): PracticeHistory {
         isMeasuredOnly: true,
       }).reverse(),
     }),
-    getDrivePage: (vehicleId, beforeDriveId) =>
-      selectDrives(database, { vehicleId, beforeDriveId, limit: PAGE_SIZE }),
+    getLatestDrives: (vehicleId, limit) => selectDrives(database, { vehicleId, limit }),
     getReview(driveId) {
       const drive = selectDrive(database, driveId);
       if (!drive) return null;
