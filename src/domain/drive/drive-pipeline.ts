@@ -1,3 +1,4 @@
+import type { DriveConfig, DriveDisplay } from './drive-display';
 import { createGearEstimator } from '../gear/gear-estimator';
 import { createNeutralDetector } from '../gear/neutral-detector';
 import type { Downshift } from '../practice/downshift';
@@ -5,11 +6,10 @@ import { createDownshiftDetector } from '../practice/scoring/downshift-detector'
 import { createEngagedGearTracker } from '../rev-match/engaged-gear';
 import { getRevTarget } from '../rev-match/rev-target';
 import type { LiveSample } from '../sampling/live-sample';
-import type { DriveConfig, DriveDisplay } from './drive-display';
 
 /** Applies when the vehicle has no `idleRpm`. */
 const TYPICAL_IDLE_RPM = 850;
-/** Covers the longest trend, 500 ms, at up to 40 samples per second. */
+/** Covers the longest trend, 400 ms, at up to 50 samples per second. */
 const HISTORY_LENGTH = 21;
 
 export interface DriveUpdate {
@@ -44,7 +44,7 @@ export function createDrivePipeline(config: DriveConfig): DrivePipeline {
           isNeutral: neutralDetector.addSample(sample),
           ...getRevTarget(sample, history, targetGear, config),
         },
-        downshift: downshiftDetector.addSample(sample, engagedGear),
+        downshift: downshiftDetector.addSample(sample, engagedGear, estimate.gear),
       };
     },
   };

@@ -1,5 +1,5 @@
-import type { LiveSample } from '../sampling/live-sample';
 import { MIN_ESTIMATION_SPEED_KMH } from './gear-window';
+import type { LiveSample } from '../sampling/live-sample';
 
 const MIN_MOVING_SPEED_KMH = 1;
 const IDLE_MARGIN = 0.1;

@@ -1,7 +1,7 @@
+import { createEngagementDetector } from './engagement-detector';
 import type { GearEstimate } from '../gear/gear-estimator';
 import { MIN_ESTIMATION_SPEED_KMH } from '../gear/gear-window';
 import type { LiveSample } from '../sampling/live-sample';
-import { createEngagementDetector } from './engagement-detector';
 
 /** No shift takes this long, so afterwards the lever may be anywhere. */
 const MAX_COAST_MS = 5000;
@@ -11,7 +11,7 @@ const MIN_UPSHIFT_MS = 500;
  * The target stays for at least 500 ms after engagement. The evidence can begin before that,
  * while matched revs wait for the clutch, and this time counts from its beginning.
  */
-const TARGET_HOLD_MS = 900;
+const TARGET_HOLD_MS = 800;
 
 export interface Engagement {
   /** The last gear in which the clutch was evidently up. */

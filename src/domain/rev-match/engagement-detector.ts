@@ -7,8 +7,10 @@ const CLOSE_FIT_PCT = 1.5;
 /** A blip passes the target, or falls in step with a braking car, for less than this. */
 const MIN_EVIDENCE_MS = 300;
 const MIN_SPEED_CHANGE_KMH = 3;
-/** Above the 1 km/h by which two rounded speeds can disagree, below `MIN_SPEED_CHANGE_KMH`. */
-const MAX_SLIP_KMH = 1.5;
+/** The difference of two rounded speeds can be wrong by this much. */
+const ROUNDING_SLIP_KMH = 1;
+/** Tyres slip and speed signals lag. Revs held with the clutch down slip by the whole change. */
+const MAX_SLIP_SHARE = 1 / 3;
 
 export interface EngagementDetector {
   /** Returns the time since which the clutch has evidently been up in this gear, or null. */
@@ -17,11 +19,9 @@ export interface EngagementDetector {
 
 /** Returns true if speed has changed since `reference`, and RPM in proportion. */
 function hasRpmFollowedSpeed(reference: LiveSample, sample: LiveSample): boolean {
-  const expectedSpeedKmh = (reference.speedKmh * sample.rpm) / reference.rpm;
-  return (
-    sample.speedKmh !== reference.speedKmh &&
-    Math.abs(sample.speedKmh - expectedSpeedKmh) <= MAX_SLIP_KMH
-  );
+  const speedChangeKmh = Math.abs(sample.speedKmh - reference.speedKmh);
+  const slipKmh = Math.abs(sample.speedKmh - (reference.speedKmh * sample.rpm) / reference.rpm);
+  return speedChangeKmh > 0 && slipKmh <= ROUNDING_SLIP_KMH + MAX_SLIP_SHARE * speedChangeKmh;
 }
 
 /**

@@ -3,6 +3,7 @@ import { proxy } from 'valtio/vanilla';
 import type { DriveConfig, DriveDisplay } from '../../domain/drive/drive-display';
 import { createDrivePipeline } from '../../domain/drive/drive-pipeline';
 import type { Downshift } from '../../domain/practice/downshift';
+import { createLatencyMeter } from '../../domain/sampling/latency-meter';
 import { getMaxSampleIntervalMs, type LiveSample } from '../../domain/sampling/live-sample';
 import type { ConnectionStatus } from '../../elm327/connection-status';
 
@@ -53,6 +54,7 @@ export function createDriveSession(
     peakPosG: 0,
     peakNegG: 0,
   });
+  const latencyMeter = createLatencyMeter();
   let pipeline = createDrivePipeline(config);
   let staleTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -73,7 +75,7 @@ export function createDriveSession(
       Object.assign(state, display, {
         rpm: sample.rpm,
         speedKmh: sample.reportedSpeedKmh,
-        latencyMs: sample.latencyMs,
+        latencyMs: latencyMeter.addSample(sample),
       });
       clearTimeout(staleTimer);
       staleTimer = setTimeout(clearLiveValues, getMaxSampleIntervalMs(sample) + STALE_MARGIN_MS);
