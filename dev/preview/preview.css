@@ -3,6 +3,25 @@ html {
   background: #000;
 }
 
+/* Gives react-native-web's switch the proportions of the phone's own. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+}
+div:has(> input[role='switch']) > div:first-child {
+  height: 31px;
+  border-radius: 16px !important;
+}
+div:has(+ input[role='switch']) {
+  width: 31px !important;
+  height: 31px !important;
+  scale: 0.87;
+  background: #fff !important;
+}
+div:has(+ input[role='switch']:checked) {
+  margin-left: -31px !important;
+}
+
 dialog {
   width: 270px;
   padding: 20px 0 0;

@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState, type ReactElement } from 'react';
+import { Fragment, useEffect, useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppState } from '../../state/app-state-context';
 import { isSpeedLocked } from '../../state/connection/connection-state';
@@ -13,13 +12,21 @@ import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/controls/button';
 import { Columns } from '../../ui/layout/columns';
 import { useGoBack } from '../../ui/layout/use-go-back';
+import { useIsLandscape } from '../../ui/layout/use-is-landscape';
 import { COLOURS, SIZES, SPACING } from '../../ui/tokens';
+import { DemoTag } from './drive-badges';
 
 const OVERLAY_DURATION_MS = 3000;
 
+interface DriveOverlayProps {
+  isDemo: boolean;
+  safeArea: { paddingBottom: number; paddingHorizontal: number };
+}
+
 /** A tap anywhere shows Exit and Settings for three seconds. */
-export function DriveOverlay(): ReactElement {
-  const insets = useSafeAreaInsets();
+export function DriveOverlay({ isDemo, safeArea }: DriveOverlayProps): ReactElement {
+  const isLandscape = useIsLandscape();
+  const ButtonGroup = isLandscape ? Fragment : Columns;
   const goBack = useGoBack();
   // The lock follows the real car alone, so the demo car's speed never sets it.
   const isLocked = useSelector(useAppState().connection.state, isSpeedLocked);
@@ -44,18 +51,22 @@ export function DriveOverlay(): ReactElement {
         <View
           style={[
             styles.controls,
-            {
-              paddingBottom: Math.max(insets.bottom, SPACING.gap),
-              paddingHorizontal: Math.max(insets.left, insets.right, SPACING.screen),
-            },
+            { left: safeArea.paddingHorizontal },
+            isLandscape
+              ? styles.besideGear
+              : [
+                  styles.belowGear,
+                  { right: safeArea.paddingHorizontal, bottom: safeArea.paddingBottom },
+                ],
           ]}
         >
+          {isDemo && !isLandscape && <DemoTag />}
           {isLocked && (
             <AppText colour="muted" align="center">
               Stop the car to open Settings
             </AppText>
           )}
-          <Columns>
+          <ButtonGroup>
             <Button
               label="Exit"
               variant="secondary"
@@ -71,7 +82,7 @@ export function DriveOverlay(): ReactElement {
               onPress={() => router.navigate('/settings')}
               style={styles.button}
             />
-          </Columns>
+          </ButtonGroup>
         </View>
       )}
     </>
@@ -79,14 +90,9 @@ export function DriveOverlay(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  controls: {
-    position: 'absolute',
-    right: 0,
-    bottom: 0,
-    left: 0,
-    gap: SPACING.gap,
-    paddingTop: 24,
-    backgroundColor: COLOURS.background,
-  },
+  controls: { position: 'absolute', gap: SPACING.gap, backgroundColor: COLOURS.background },
+  besideGear: { top: '17%', width: '26%' },
+  // Covers the G bar and the readouts whole, and stops short of the rev-match bar.
+  belowGear: { minHeight: 108, justifyContent: 'flex-end' },
   button: { minHeight: SIZES.driveButton },
 });

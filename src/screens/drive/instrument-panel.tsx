@@ -77,7 +77,7 @@ export function InstrumentPanel({ source, isDemo }: InstrumentPanelProps): React
           </View>
         )}
       </View>
-      <DriveOverlay />
+      <DriveOverlay isDemo={isDemo} safeArea={safeArea} />
     </View>
   );
 }

@@ -18,6 +18,8 @@ import { SPACING } from '../../ui/tokens';
 import { TrendBars } from '../shared/trend-bars';
 import { describeVehicle } from '../shared/vehicle-text';
 
+const MAX_DISPLAY_NAME_LENGTH = 18;
+
 interface ActiveVehicleCardProps {
   vehicle: Vehicle;
   /** Empty until there is practice to show. */
@@ -35,7 +37,10 @@ export function ActiveVehicleCard({ vehicle, trend }: ActiveVehicleCardProps): R
         <AppText variant="overline" colour="muted">
           Active vehicle
         </AppText>
-        <AppText role="heading" variant="display" numberOfLines={2}>
+        <AppText
+          role="heading"
+          variant={vehicle.name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
+        >
           {vehicle.name}
         </AppText>
         <AppText colour="muted">{describeVehicle(vehicle)}</AppText>

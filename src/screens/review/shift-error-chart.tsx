@@ -12,7 +12,7 @@ import { RESULT_COLOURS } from '../shared/shift-result';
 
 const HEIGHT = 146;
 const AXIS_WIDTH = 42;
-const AXIS_STEP_RPM = 500;
+const AXIS_STEP_RPM = 100;
 
 /** Each shift's error in order, over the band of the tolerance. An unmeasured shift sits at zero, in grey. */
 export function ShiftErrorChart({ shifts }: { shifts: readonly PracticeShift[] }): ReactElement {
@@ -20,7 +20,7 @@ export function ShiftErrorChart({ shifts }: { shifts: readonly PracticeShift[] }
   const toleranceRpm = shifts.at(-1)?.toleranceRpm ?? 0;
   const largestErrorRpm = max(shifts, ({ errorRpm }) => Math.abs(errorRpm ?? 0)) ?? 0;
   const rangeRpm =
-    Math.ceil(Math.max(largestErrorRpm, toleranceRpm) / AXIS_STEP_RPM) * AXIS_STEP_RPM;
+    Math.ceil(Math.max(largestErrorRpm, 2 * toleranceRpm) / AXIS_STEP_RPM) * AXIS_STEP_RPM;
   const scaleY = scaleLinear([-rangeRpm, rangeRpm], [HEIGHT - 8, 8]);
   const scaleX = scalePoint(
     shifts.map(({ id }) => id),

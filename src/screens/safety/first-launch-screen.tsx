@@ -11,8 +11,10 @@ export function FirstLaunchScreen(): ReactElement {
   const { settings } = useAppState();
   const acceptNotice = (): boolean => trySave(() => settings.update({ safetyAccepted: true }));
   return (
-    <Screen footer={<Button label="I understand" onPress={acceptNotice} />}>
+    <Screen>
       <SafetyPoints />
+      {/* Part of the scrolling content, so a small phone shows every point before the button. */}
+      <Button label="I understand" onPress={acceptNotice} style={{ marginTop: 'auto' }} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatInteger } from '../../domain/format/format-number';
 import { formatSpeed } from '../../domain/format/speed-unit';
@@ -17,7 +17,9 @@ import { Card } from '../../ui/layout/card';
 import { COLOURS, GEAR_COLOUR_VALUES, RADII, SPACING } from '../../ui/tokens';
 import { useUpdateSettings } from './use-update-settings';
 
-const PREVIEW = { gear: 3, rpm: 4500, speedKmh: 88 };
+const PREVIEW = { gear: 3, rpm: 5000, speedKmh: 97 };
+/** In a narrower window, "14-segment" does not fit a quarter of the row. */
+const MIN_FOUR_COLUMN_WIDTH = 360;
 
 const TYPEFACE_LABELS: Record<Typeface, string> = {
   analog: 'Analog',
@@ -29,11 +31,15 @@ const TYPEFACE_LABELS: Record<Typeface, string> = {
 export function AppearanceSettings(): ReactElement {
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = width / fontScale >= MIN_FOUR_COLUMN_WIDTH ? '20%' : '40%';
+  // Kept below full scale, where the preview would flash without end.
+  const previewRpm = Math.min(PREVIEW.rpm, settings.ledFullRpm - 500);
 
   return (
     <>
       <Card style={styles.preview}>
-        <LedBar level={getLedLevel(PREVIEW.rpm, settings)} height={12} />
+        <LedBar level={getLedLevel(previewRpm, settings)} height={12} />
         <GearNumber symbol={PREVIEW.gear} typeface={settings.typeface} colour={settings.colour} />
         <View style={styles.previewReadouts}>
           <AppText variant="caption" colour="muted" maxFontSizeMultiplier={1.2}>
@@ -43,7 +49,7 @@ export function AppearanceSettings(): ReactElement {
             variant="caption"
             colour="muted"
             maxFontSizeMultiplier={1.2}
-          >{`${formatInteger(PREVIEW.rpm)} rpm`}</AppText>
+          >{`${formatInteger(previewRpm)} rpm`}</AppText>
         </View>
       </Card>
       <View role="radiogroup" aria-label="Typeface" style={styles.typefaces}>
@@ -56,7 +62,7 @@ export function AppearanceSettings(): ReactElement {
               label={TYPEFACE_LABELS[typeface]}
               aria-checked={isSelected}
               onPress={() => updateSettings({ typeface })}
-              style={[styles.typeface, isSelected && styles.selectedTypeface]}
+              style={[styles.typeface, { flexBasis }, isSelected && styles.selectedTypeface]}
             >
               <GearGlyph
                 symbol={PREVIEW.gear}
@@ -110,7 +116,6 @@ const styles = StyleSheet.create({
   typefaces: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   typeface: {
     flexGrow: 1,
-    minWidth: 58,
     gap: SPACING.tight,
     paddingTop: SPACING.gap,
     paddingBottom: SPACING.tight,

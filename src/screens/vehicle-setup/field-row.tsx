@@ -46,9 +46,13 @@ function FormField({ name, flex = 1, ...fieldProps }: FormFieldProps): ReactElem
 
   function changeText(text: string): void {
     onChange(text);
-    // An edit can resolve an error at another field, such as gears out of order.
+    // An edit can cause or resolve an error at another field, such as gears out of order.
     if (formState.isSubmitted) void trigger();
-    else if (formState.errors.gears) void trigger('gears');
+  }
+
+  function leaveField(): void {
+    onBlur();
+    if (name.startsWith('gears.')) void trigger('gears');
   }
 
   return (
@@ -57,7 +61,7 @@ function FormField({ name, flex = 1, ...fieldProps }: FormFieldProps): ReactElem
       inputMode="decimal"
       value={value}
       onChangeText={changeText}
-      onBlur={onBlur}
+      onBlur={leaveField}
       isInvalid={fieldState.invalid}
       style={{ flex }}
       {...fieldProps}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatGearName } from '../../domain/format/format-number';
+import { DEFAULT_WINDOW_PCT } from '../../domain/vehicle/vehicle';
 import { SPACING } from '../../ui/tokens';
 import { FieldRow, type FormFieldProps } from './field-row';
 
@@ -26,6 +27,7 @@ export function GearGrid({ field, gearCount, onFocusGear }: GearGridProps): Reac
     label: formatGearName(index + 1),
     'aria-label': `${formatGearName(index + 1)} gear ${FIELD_DESCRIPTIONS[field]}`,
     unit: field === 'windowPct' ? '%' : undefined,
+    placeholder: field === 'windowPct' ? String(DEFAULT_WINDOW_PCT) : 'Ratio',
     onFocus: () => onFocusGear(index + 1),
   }));
 

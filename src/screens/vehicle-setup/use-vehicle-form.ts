@@ -4,19 +4,28 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { parseVehicleForm } from '../../domain/vehicle/form/parse-vehicle-form';
 import { createVehicleForm, type VehicleForm } from '../../domain/vehicle/form/vehicle-form';
-import type { VehicleValues } from '../../domain/vehicle/vehicle';
+import { getGearRatios, type VehicleValues } from '../../domain/vehicle/vehicle';
 import { useAppState, useVehicles } from '../../state/app-state-context';
 import { showToast, trySave } from '../../ui/toast';
+import { useExclusiveAction } from '../../ui/use-exclusive-action';
+
+const REPLACE_CONFIRMATION = {
+  title: 'Replace the learned ratios?',
+  message: 'This vehicle will use only the ratios that you have entered.',
+  confirmLabel: 'Replace',
+  cancelLabel: 'Cancel',
+};
 
 interface VehicleFormHandle {
   form: UseFormReturn<VehicleForm, unknown, VehicleValues>;
-  /** Resolves to the vehicle's id, or to null if the form is invalid or the write failed. */
-  saveVehicle: () => Promise<string | null>;
+  /** Calls `onSaved` once the form is valid and stored; otherwise tells the user why it is not. */
+  saveVehicle: (onSaved: (vehicleId: string) => void) => void;
 }
 
 export function useVehicleForm(initialVehicleId: string | undefined): VehicleFormHandle {
-  const vehicleStore = useAppState().vehicles;
+  const { systemUi, vehicles: vehicleStore } = useAppState();
   const vehicles = useVehicles();
+  const runExclusively = useExclusiveAction();
   const [vehicleId, setVehicleId] = useState(initialVehicleId);
   const vehicle = vehicles.find(({ id }) => id === vehicleId);
 
@@ -35,18 +44,25 @@ export function useVehicleForm(initialVehicleId: string | undefined): VehicleFor
     },
   });
 
-  async function saveVehicle(): Promise<string | null> {
-    let savedId: string | null = null;
-    await form.handleSubmit(
-      (values) =>
-        trySave(() => {
-          if (vehicle) vehicleStore.update(vehicle.id, values);
-          savedId = vehicle?.id ?? vehicleStore.add(values);
-          setVehicleId(savedId);
-        }),
-      () => showToast('error', 'Not saved yet. Check the fields marked in red.'),
-    )();
-    return savedId;
+  async function writeVehicle(values: VehicleValues, onSaved: (id: string) => void): Promise<void> {
+    const hasLearnedRatios = vehicle?.method === 'learned' && getGearRatios(vehicle).length > 0;
+    const needsConsent = hasLearnedRatios && values.method === 'entered';
+    if (needsConsent && !(await systemUi.requestConfirmation(REPLACE_CONFIRMATION))) return;
+    trySave(() => {
+      if (vehicle) vehicleStore.update(vehicle.id, values);
+      const savedId = vehicle?.id ?? vehicleStore.add(values);
+      setVehicleId(savedId);
+      onSaved(savedId);
+    });
+  }
+
+  function saveVehicle(onSaved: (id: string) => void): void {
+    runExclusively(
+      form.handleSubmit(
+        (values) => writeVehicle(values, onSaved),
+        () => showToast('error', 'Not saved yet. Check the fields marked in red.'),
+      ),
+    );
   }
 
   return { form, saveVehicle };

@@ -63,20 +63,16 @@ export function VehicleSetupScreen(): ReactElement {
     if (isFinished) goBack();
   }, [goBack, isFinished]);
 
-  function saveAndFinish(): void {
-    runExclusively(async () => setIsFinished((await saveVehicle()) !== null));
-  }
-
   function saveAndOpen(pathname: '/learning' | '/just-drive'): void {
-    runExclusively(async () => {
-      const vehicleId = await saveVehicle();
-      if (vehicleId !== null) router.navigate({ pathname, params: { vehicleId } });
-    });
+    saveVehicle((vehicleId) => router.navigate({ pathname, params: { vehicleId } }));
   }
 
   return (
     <FormProvider {...form}>
-      <Screen title="Vehicle setup" footer={<Button label="Save" onPress={saveAndFinish} />}>
+      <Screen
+        title="Vehicle setup"
+        footer={<Button label="Save" onPress={() => saveVehicle(() => setIsFinished(true))} />}
+      >
         <FieldRow
           fields={[
             { name: 'name', label: 'Name', inputMode: 'text', autoCapitalize: 'words', flex: 2.5 },

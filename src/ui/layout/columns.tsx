@@ -19,4 +19,7 @@ export function Columns({ gap = SPACING.gap, children }: ColumnsProps): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row' }, column: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  column: { flex: 1, justifyContent: 'center' },
+});

@@ -34,6 +34,7 @@ export function parseVehicleForm(form: VehicleForm, stored?: Vehicle): ParsedVeh
   const gearCount =
     parseField(errors, 'gearCount', 'gearCount', form.gearCount, 'The number of gears') ??
     DEFAULT_GEAR_COUNT;
+  if (form.gearCount.trim() === '') errors.gearCount = 'Enter the number of gears.';
   const drivetrain = parseDrivetrain(form, gearCount, enteredErrors);
 
   const gears = form.gears.slice(0, gearCount).map((texts, index): GearValues => {
