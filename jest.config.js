@@ -35,6 +35,7 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
+      transform: { '\\.m?[jt]s$': 'babel-jest' },
       roots: ['<rootDir>/test'],
       testMatch: ['**/*.test.ts', '!**/native/**'],
       transformIgnorePatterns,
