@@ -1,6 +1,6 @@
-import type { DriveConfig } from '../../../src/domain/drive/drive-display';
 import type { DrivetrainParameters } from './drivetrain';
 import type { PedalPress, ShiftPlan } from './shift-simulation';
+import type { DriveConfig } from '../../../src/domain/drive/drive-display';
 
 type Range = readonly [min: number, max: number];
 

@@ -1,7 +1,12 @@
 import type { BlipPeak } from '../../../src/domain/practice/scoring/classify-shift';
 import type { GearRatio } from '../../../src/domain/vehicle/vehicle';
 import type { VehicleModel, VehicleSignals } from '../vehicle-model';
-import { STEP_MS, stepDrivetrain, type DrivetrainParameters } from './drivetrain';
+import {
+  getFrictionRpmPerS,
+  STEP_MS,
+  stepDrivetrain,
+  type DrivetrainParameters,
+} from './drivetrain';
 
 export interface PedalPress {
   startMs: number;
@@ -73,12 +78,13 @@ function getClutchCapacity(plan: ShiftPlan, timeMs: number): number {
 
 function runPlan(plan: ShiftPlan, durationMs: number): Step[] {
   const steps: Step[] = [];
+  const initialRpm = plan.initialSpeedKmh * plan.from.rpmPerKmh;
   let state = {
-    rpm: plan.initialSpeedKmh * plan.from.rpmPerKmh,
+    rpm: initialRpm,
     speedKmh: plan.initialSpeedKmh,
     valveOpening: 0,
     load: 0,
-    shaftSpringRpmPerS: 0,
+    shaftSpringRpmPerS: getFrictionRpmPerS(plan.drivetrain, initialRpm),
   };
   for (let timeMs = 0; timeMs <= durationMs; timeMs += STEP_MS) {
     const pedal = getPedal(plan, timeMs);

@@ -1,12 +1,12 @@
 import { randomLcg } from 'd3-random';
 
+import { drawShiftPlan } from './random-shift-plan';
+import { simulateShift, type ShiftPlan, type ShiftSimulation } from './shift-simulation';
 import type { DriveConfig } from '../../../src/domain/drive/drive-display';
 import {
   classifyShift,
   type MeasuredResult,
 } from '../../../src/domain/practice/scoring/classify-shift';
-import { drawShiftPlan } from './random-shift-plan';
-import { simulateShift, type ShiftPlan, type ShiftSimulation } from './shift-simulation';
 
 const MAX_ATTEMPT_COUNT = 1000;
 const MAX_SPEED_KMH = 220;

@@ -1,6 +1,6 @@
 import { pairs } from 'd3-array';
 
-import type { ShiftPoint, ShiftRecord } from './shift-record';
+import { sliceByTime, type ShiftPoint, type ShiftRecord } from './shift-record';
 import { isThrottleHeld } from './throttle-evidence';
 
 /** Friction slows even a light engine by at most this base rate plus a share of its speed. */
@@ -24,13 +24,14 @@ function measureFriction(fall: readonly ShiftPoint[]): number | null {
 }
 
 /**
- * Only the clutch slows an engine faster than friction does. Given the points up to its arrival at
- * the target, returns the one at which the clutch began to, or undefined if friction did it all.
+ * Only the clutch slows an engine faster than friction does. Returns the point at which it began to
+ * slow the engine towards `arrival`, or undefined if friction did it all.
  */
 export function findBiteAboveTarget(
   record: ShiftRecord,
-  approach: readonly ShiftPoint[],
+  arrival: ShiftPoint,
 ): ShiftPoint | undefined {
+  const approach = sliceByTime(record.points, record.startMs, arrival.t);
   const peakIndex = approach.findLastIndex(({ rpmPerS }) => rpmPerS >= 0);
   const fall = approach.slice(Math.max(0, peakIndex));
   const [peak, afterPeak] = fall;

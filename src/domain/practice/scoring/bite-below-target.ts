@@ -1,51 +1,31 @@
 import { pairs } from 'd3-array';
 
+import { isStartedByThrottle } from './rise-cause';
 import { sliceByTime, type ShiftPoint, type ShiftRecord } from './shift-record';
-import {
-  hasThrottleOpened,
-  hasThrottlePulse,
-  isInThrottlePulse,
-  isThrottleOpen,
-} from './throttle-evidence';
+import { isInThrottlePulse } from './throttle-evidence';
 
 /** Friction and idle control alone keep the engine's acceleration and jerk below these. */
 const MIN_RISE_RPM_PER_S = 300;
 const MIN_JERK_RPM_PER_S2 = 1500;
-/** The shortest time in which a driver moves the lever and brings the clutch back up. */
-const MIN_LEVER_TIME_MS = 300;
-/** A blip that is large enough to near the target accelerates the engine at least this fast. */
-const MIN_BLIP_RPM_PER_S = 3500;
+/** A soft clutch eases off near the target, and braking can then take this much off the engine. */
+const MAX_TAIL_LOSS_RPM = 100;
 /** A blip has faded once its acceleration is below this share of its highest. */
 const FADED_BLIP_SHARE = 0.5;
 /** A fading blip keeps less than this share of its acceleration from one sample to the next. */
 const MAX_FADING_SHARE = 0.9;
 
-/** Returns the end of `approach`, from the last point at which nothing was raising the engine. */
-function findFinalRise(approach: readonly ShiftPoint[]): ShiftPoint[] {
-  // The last interval is left out because it includes time on the target.
-  const startIndex = pairs(approach.slice(0, -1)).findLastIndex(([previous, point]) => {
+/** Returns the end of `approach`, from the point before the last rise of the engine. */
+function findFinalRise(approach: readonly ShiftPoint[], arrival: ShiftPoint): ShiftPoint[] {
+  const lastRising = approach.findLast(({ rpmPerS }) => rpmPerS >= MIN_RISE_RPM_PER_S);
+  const end =
+    lastRising && lastRising.rpm - arrival.rpm <= MAX_TAIL_LOSS_RPM ? lastRising : arrival;
+  const pairIndex = pairs(approach).findLastIndex(([previous, point]) => {
     const jerkRpmPerS2 = ((point.rpmPerS - previous.rpmPerS) / point.intervalMs) * 1000;
-    return point.rpmPerS < MIN_RISE_RPM_PER_S && jerkRpmPerS2 < MIN_JERK_RPM_PER_S2;
+    return (
+      point.t < end.t && point.rpmPerS < MIN_RISE_RPM_PER_S && jerkRpmPerS2 < MIN_JERK_RPM_PER_S2
+    );
   });
-  return approach.slice(startIndex + 1);
-}
-
-function isStartedByThrottle(record: ShiftRecord, start: ShiftPoint, end: ShiftPoint): boolean {
-  const { startMs, points, closedThrottlePct } = record;
-  const rise = sliceByTime(points, start.t, end.t);
-  const isTooEarlyForClutch = start.t - startMs < MIN_LEVER_TIME_MS;
-  if (closedThrottlePct === null) {
-    return isTooEarlyForClutch && rise.some(({ rpmPerS }) => rpmPerS >= MIN_BLIP_RPM_PER_S);
-  }
-
-  const firstHalf = rise.filter(({ rpm }) => rpm <= (start.rpm + end.rpm) / 2);
-  if (hasThrottlePulse(record, firstHalf)) return true;
-  // After a blip, a throttle that opens and stays open is for driving on.
-  if (hasThrottlePulse(record, sliceByTime(points, startMs, start.t))) return false;
-  // Instead of a blip, a driver can hold the throttle open or open it ahead of the clutch.
-  return isTooEarlyForClutch
-    ? firstHalf.some(({ throttlePct }) => isThrottleOpen(throttlePct, closedThrottlePct))
-    : hasThrottleOpened(record, start);
+  return approach.slice(pairIndex + 1);
 }
 
 /** A blip's acceleration only fades after the throttle closes. If it holds, the clutch has bitten. */
@@ -70,15 +50,14 @@ function findBiteAfterBlip(
 }
 
 /**
- * Only the throttle or the clutch raises an engine. Given the points up to its arrival at the target,
- * returns the one at which the clutch began to, or undefined if the throttle did it all.
+ * Only the throttle or the clutch raises an engine. Returns the point at which the clutch began to
+ * raise it towards `arrival`, or undefined if the throttle did it all.
  */
 export function findBiteBelowTarget(
   record: ShiftRecord,
-  approach: readonly ShiftPoint[],
+  arrival: ShiftPoint,
 ): ShiftPoint | undefined {
-  const rise = findFinalRise(approach);
-  const [start, end] = [rise[0], rise.at(-1)];
-  if (!start || !end) return undefined;
-  return isStartedByThrottle(record, start, end) ? findBiteAfterBlip(record, rise) : start;
+  const rise = findFinalRise(sliceByTime(record.points, record.startMs, arrival.t), arrival);
+  const [start = arrival] = rise;
+  return isStartedByThrottle(record, start, arrival) ? findBiteAfterBlip(record, rise) : start;
 }

@@ -17,11 +17,10 @@ export interface ClutchEngagement {
 }
 
 function findBite(record: ShiftRecord, previous: ShiftPoint, arrival: ShiftPoint): ShiftPoint {
-  const approach = sliceByTime(record.points, record.startMs, arrival.t);
   const bite =
     previous.slipRpm < 0
-      ? findBiteBelowTarget(record, approach)
-      : findBiteAboveTarget(record, approach);
+      ? findBiteBelowTarget(record, arrival)
+      : findBiteAboveTarget(record, arrival);
   // An engine that reached the target by itself was engaged at the point nearest to it.
   return bite ?? (Math.abs(previous.slipRpm) < Math.abs(arrival.slipRpm) ? previous : arrival);
 }

@@ -1,7 +1,10 @@
+import { findLastLockedSample, findLock, isOnRatio, measureGearRatio } from './gear-lock';
 import { isRatioWithin } from '../../gear/gear-window';
 import type { LiveSample } from '../../sampling/live-sample';
 import type { GearRatio } from '../../vehicle/vehicle';
-import { findLastLockedSample, findLock, isOnRatio, measureGearRatio } from './gear-lock';
+
+/** Under hard braking, a free engine can fall in step with the target for nearly this long. */
+const LONG_LOCK_MS = 700;
 
 /** What the gear estimator says about one sample. */
 interface EstimatedGears {
@@ -27,6 +30,15 @@ interface GearChangeTracker {
   ): GearChange | null;
 }
 
+function isCloseOrLongLock(
+  history: readonly LiveSample[],
+  end: LiveSample,
+  lock: LiveSample,
+  stored: GearRatio,
+): boolean {
+  return isOnRatio(lock, stored.rpmPerKmh) || findLock(history, end, LONG_LOCK_MS) !== null;
+}
+
 export function createGearChangeTracker(gearRatios: readonly GearRatio[]): GearChangeTracker {
   let lockedGear: GearRatio | null = null;
 
@@ -46,11 +58,13 @@ export function createGearChangeTracker(gearRatios: readonly GearRatio[]): GearC
         return null;
       }
 
-      // Revs held with the clutch down lock too, so the gear needs evidence of engagement. With
-      // inexact ratios `engagedGear` waits for a speed change, but all gears share a tyre error.
+      // Revs held with the clutch down lock too, but not on the gear's true ratio. All gears share
+      // a tyre error, so the old gear predicts that ratio even if the stored ones are inexact.
       const fromRpmPerKmh = measureGearRatio(history, from);
-      const expectedRpmPerKmh = to.rpmPerKmh * (fromRpmPerKmh / from.rpmPerKmh);
-      if (engagedGear !== to.gear && !isOnRatio(lock, expectedRpmPerKmh)) return null;
+      const isEngaged =
+        isOnRatio(lock, to.rpmPerKmh * (fromRpmPerKmh / from.rpmPerKmh)) ||
+        (engagedGear === to.gear && isCloseOrLongLock(history, sample, lock, to));
+      if (!isEngaged) return null;
 
       lockedGear = to;
       const start = findLastLockedSample(history, fromRpmPerKmh);

@@ -4,7 +4,7 @@ import { isRatioWithin } from '../../gear/gear-window';
 import type { LiveSample } from '../../sampling/live-sample';
 import type { GearRatio } from '../../vehicle/vehicle';
 
-/** A free engine keeps in step with road speed for less than this, even under hard braking. */
+/** A free engine seldom keeps in step with road speed for this long. */
 export const LOCK_DURATION_MS = 400;
 /** A free engine drifts across a gear's ratio, whereas a driveline oscillates around it. */
 const MAX_DRIFT_PCT = 0.5;
@@ -25,11 +25,15 @@ function averageSpeeds(samples: readonly LiveSample[]): Pick<LiveSample, 'rpm' |
 }
 
 /**
- * A lock is a constant ratio for `LOCK_DURATION_MS`. If one ends at `end`, returns that sample with
+ * A lock is a constant ratio for `durationMs`. If one ends at `end`, returns that sample with
  * the mean RPM and speed of the lock's second half; otherwise null.
  */
-export function findLock(history: readonly LiveSample[], end: LiveSample): LiveSample | null {
-  const startIndex = history.findLastIndex(({ t }) => t <= end.t - LOCK_DURATION_MS);
+export function findLock(
+  history: readonly LiveSample[],
+  end: LiveSample,
+  durationMs = LOCK_DURATION_MS,
+): LiveSample | null {
+  const startIndex = history.findLastIndex(({ t }) => t <= end.t - durationMs);
   if (startIndex < 0) return null;
 
   const run = history.slice(startIndex, history.lastIndexOf(end) + 1);

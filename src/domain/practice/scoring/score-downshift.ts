@@ -57,10 +57,11 @@ export function scoreDownshift(
   { history, closedThrottlePct, toleranceRpm }: ScoringContext,
 ): Downshift | null {
   const points = createShiftPoints(sliceByTime(history, startMs - TRACE_LEAD_MS), rpmPerKmh);
-  const record = { startMs, points, closedThrottlePct };
-  const start = points.find(({ t }) => t >= startMs);
+  const start = points.findLast(({ t }) => t <= startMs);
+  if (!start) return null;
+  const record = { startMs: start.t, points, closedThrottlePct };
   const engagement = findClutchEngagement(record);
-  if (!start || !engagement) return null;
+  if (!engagement) return null;
 
   const { arrival } = engagement;
   return {
@@ -70,7 +71,7 @@ export function scoreDownshift(
     ...scoreEngagement(record, engagement, toleranceRpm),
     toleranceRpm,
     speedKmh: Math.round(arrival.speedKmh),
-    durationMs: Math.round(arrival.t - startMs),
+    durationMs: Math.round(arrival.t - start.t),
     brakingG: measureBrakingG(start, arrival),
     trace: points
       .map((point) => createTracePoint(point, arrival.t))
