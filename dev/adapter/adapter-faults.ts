@@ -38,7 +38,7 @@ export const TRAIT_FAULTS = {
   noiseBytes: 'Inserts bytes 00, FC and FF',
   formatSettingsIgnored: 'Echo, line feeds and spaces stay on',
   singleCarriageReturn: 'No blank line before the prompt',
-  latePrompt: 'The prompt follows 20 ms after the text',
+  separatePrompt: 'The prompt comes in a notification of its own',
   stalePrompt: 'An extra prompt precedes each response',
   duplicateErrors: 'Prints each OBD error and its prompt twice',
   paddedSingleFrames: 'Prints the padding of single CAN frames',

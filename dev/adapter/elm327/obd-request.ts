@@ -14,7 +14,7 @@ import {
 
 const EXTRA_FRAME_MS = 3;
 const SECOND_ECU_DELAY_MS = 30;
-const MIN_CAN_TIMEOUT_MS = 100;
+export const MIN_CAN_TIMEOUT_MS = 100;
 const J1850_REQUEST_GAP_MS = 100;
 const IGNITION_OFF_REFUSAL_COUNT = 3;
 

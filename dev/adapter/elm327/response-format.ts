@@ -1,7 +1,6 @@
 import { pickIndex } from './intermittent-faults';
 import type { CommandSteps, SimulatorContext } from './simulator-context';
 
-const LATE_PROMPT_MS = 20;
 const NOISE_BYTES = '\x00\xfc\xff';
 const OBD_ERROR_PATTERN = /NO DATA|UNABLE TO CONNECT|ERROR/;
 
@@ -19,6 +18,6 @@ export function* printResponse(context: SimulatorContext, lines: string[]): Comm
     text = text.slice(0, offset) + noiseByte + text.slice(offset);
   }
 
-  if (faults.latePrompt) yield* [text, LATE_PROMPT_MS, '>'];
+  if (faults.separatePrompt) yield* [text, '>'];
   else yield `${text}>`;
 }

@@ -14,8 +14,7 @@ import {
 } from './response-matchers';
 import type { TrafficLog } from './traffic-log';
 
-/** The timeout of commands outside polling. */
-export const SETUP_TIMEOUT_MS = 3000;
+const RESPONSE_TIMEOUT_MS = 1000;
 const COMMAND_ATTEMPT_COUNT = 3;
 
 export type ReadError = PidResponseError | 'timeout';
@@ -30,7 +29,7 @@ export type ReadResult =
 export interface Elm327Client {
   /** Sends `ATZ` and `ATE0`, and resolves to whether the adapter answered both. */
   reset(timeoutMs: number): Promise<boolean>;
-  /** Sends an AT command, and resolves to the last line of its response, or null without one. */
+  /** Resolves to the last line of an AT command's response, or null if the adapter ignores it. */
   sendCommand(command: string): Promise<string | null>;
   readPids(request: PidRequest, timeoutMs?: number): Promise<ReadResult>;
   /** Sets the pause before each later `readPids`. */
@@ -67,7 +66,7 @@ export function createElm327Client(channel: SerialChannel, trafficLog: TrafficLo
     timeoutMs: number,
     matchResponse: ResponseMatcher<Result>,
   ): Promise<Exchange<Result>> {
-    isSynchronised ||= await synchronise(Math.min(timeoutMs, SETUP_TIMEOUT_MS));
+    isSynchronised ||= await synchronise(RESPONSE_TIMEOUT_MS);
     if (hasLostSettings) {
       throw new Elm327Error(
         { code: 'adapter-reset' },
@@ -78,6 +77,15 @@ export function createElm327Client(channel: SerialChannel, trafficLog: TrafficLo
     const exchange = await transport.exchange(command, timeoutMs, matchResponse);
     isSynchronised = exchange.error === null;
     return exchange;
+  }
+
+  /** Tells a silent adapter from one that ignores a command, which would count as unsupported. */
+  async function requireResponsiveAdapter(command: string): Promise<void> {
+    for (let attempt = 0; attempt < COMMAND_ATTEMPT_COUNT; attempt++) {
+      isSynchronised ||= await synchronise(RESPONSE_TIMEOUT_MS);
+      if (isSynchronised) return;
+    }
+    throw new Elm327Error({ code: 'no-response' }, `ELM327 is silent before command=${command}`);
   }
 
   async function readOnce({ command, pids }: PidRequest, timeoutMs: number): Promise<ReadResult> {
@@ -101,12 +109,17 @@ export function createElm327Client(channel: SerialChannel, trafficLog: TrafficLo
     },
     async sendCommand(command) {
       for (let attempt = 0; attempt < COMMAND_ATTEMPT_COUNT; attempt++) {
-        const exchange = await exchangeInSequence(command, SETUP_TIMEOUT_MS, matchCommandResponse);
+        await requireResponsiveAdapter(command);
+        const exchange = await exchangeInSequence(
+          command,
+          RESPONSE_TIMEOUT_MS,
+          matchCommandResponse,
+        );
         if (exchange.error === null) return exchange.result;
       }
       return null;
     },
-    async readPids(request, timeoutMs = SETUP_TIMEOUT_MS) {
+    async readPids(request, timeoutMs = RESPONSE_TIMEOUT_MS) {
       let result = await readOnce(request, timeoutMs);
       // An ECU's late answer to a request that timed out looks like its answer to the next one.
       if (hasTimedOut && result.error === null) result = await readOnce(request, timeoutMs);

@@ -4,8 +4,6 @@ import { createResponseFramer } from '../parsing/response-framer';
 import { splitResponseLines } from '../parsing/response-lines';
 import type { TrafficLog } from './traffic-log';
 
-const MIN_GRACE_PERIOD_MS = 100;
-
 /** Returns null for a response that may not be the answer to this command. */
 export type ResponseMatcher<Result> = (lines: string[]) => Result | null;
 
@@ -17,7 +15,8 @@ export interface Elm327Transport {
   /**
    * Sends one command and waits for its response; calls must not overlap. A response that
    * `matchResponse` declines may be left over from an earlier command, so the real one gets a grace
-   * period of two round trips before the exchange ends as `unreadable`.
+   * period (two round trips, and at least a tenth of `timeoutMs`) before the exchange ends as
+   * `unreadable`.
    */
   exchange<Result>(
     command: string,
@@ -83,7 +82,7 @@ export function createElm327Transport(
           receiveLines(lines) {
             const result = matchResponse(lines);
             if (result === null) {
-              const gracePeriodMs = Math.max(2 * lastLatencyMs, MIN_GRACE_PERIOD_MS);
+              const gracePeriodMs = Math.max(2 * lastLatencyMs, timeoutMs / 10);
               timers.push(setTimeout(failExchange, gracePeriodMs, 'unreadable'));
               return;
             }

@@ -25,7 +25,8 @@ export function parsePidResponse(lines: readonly string[], pids: readonly Pid[])
     .map(({ address, data }) => ({ address, values: decodeValues(data, pids) }))
     .filter(({ values }) => countValues(values) > 0);
   if (answers.length === 0) {
-    const isRefused = messages.some(({ data }) => data.startsWith(NEGATIVE_RESPONSE_PREFIX));
+    const refusals = messages.filter(({ data }) => data.startsWith(NEGATIVE_RESPONSE_PREFIX));
+    const isRefused = refusals.length > 0 && refusals.length === lines.length;
     return { error: isRefused ? 'negative-response' : 'unreadable' };
   }
 

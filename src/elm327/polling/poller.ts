@@ -5,8 +5,6 @@ import { createFailureCounter } from '../client/failure-counter';
 import type { FormSelector } from './form-selector';
 import { listAllRequests, listSampleRequests } from './request-form';
 
-export const POLLING_TIMEOUT_MS = 1000;
-
 export interface Poller {
   /** Makes one attempt at a sample, and resolves to null if it fails. */
   pollSample(): Promise<LiveSample | null>;
@@ -29,7 +27,7 @@ export function createPoller(client: Elm327Client, formSelector: FormSelector): 
       let sample: LiveSample | null = null;
 
       for (const request of requests) {
-        const result = await client.readPids(request, POLLING_TIMEOUT_MS);
+        const result = await client.readPids(request);
         if (result.error !== null) {
           formSelector.recordFailure(form);
           failureCounter.addFailure();

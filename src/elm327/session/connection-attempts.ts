@@ -8,18 +8,23 @@ import type { AdapterLink } from './adapter-link';
 const FIRST_CONNECTION_ATTEMPT_COUNT = 3;
 const RECONNECTION_INTERVAL_MS = 2000;
 
-/** Starting the engine can restart the adapter or drop the link, so both get further attempts. */
+/** Starting the engine can drop the link, or restart or silence the adapter, during an attempt. */
 export async function connectFirstTime(
   link: AdapterLink,
   onStep: (step: InitialisationStep) => void,
 ): Promise<LinkConfig> {
   for (let attemptNumber = 1; ; attemptNumber++) {
+    let hasAnswered = false;
     try {
-      return await initialiseLink(await link.openClient(), onStep);
+      return await initialiseLink(await link.openClient(), (step) => {
+        hasAnswered = step !== 'resetting';
+        onStep(step);
+      });
     } catch (error) {
       const isInterruption =
+        (error instanceof BleError && error.code === 'disconnected') ||
         hasElm327ErrorCode(error, 'adapter-reset') ||
-        (error instanceof BleError && error.code === 'disconnected');
+        (hasElm327ErrorCode(error, 'no-response') && hasAnswered);
       if (!isInterruption || attemptNumber === FIRST_CONNECTION_ATTEMPT_COUNT) throw error;
     }
   }

@@ -37,8 +37,7 @@ export async function initialiseLink(
   onStep: (step: InitialisationStep) => void,
 ): Promise<LinkConfig> {
   onStep('resetting');
-  await resetAdapter(client, FIRST_RESET);
-  await client.sendCommand('ATSP0');
+  await sendInitSequence(client);
   await client.sendCommand(DEFAULT_ECU_TIMEOUT_COMMAND);
 
   onStep('searching');
@@ -74,6 +73,12 @@ async function configureLink(
   onStep?.('measuring');
   const tunings = protocol.name === 'CAN' ? await tuneCanLink(client, throttlePid) : [];
   return { protocol, tunings, ...(await rankForms(client, protocol, throttlePid)) };
+}
+
+/** Sends the specification's six commands. */
+export async function sendInitSequence(client: Elm327Client): Promise<void> {
+  await resetAdapter(client, FIRST_RESET);
+  await client.sendCommand('ATSP0');
 }
 
 async function resetAdapter(

@@ -3,7 +3,6 @@ import { createFailureCounter } from '../client/failure-counter';
 import { Elm327Error } from '../elm327-error';
 import { createPidRequest, type PidRequest } from '../pid-request';
 import { RPM_PID, type Pid } from '../pids';
-import { POLLING_TIMEOUT_MS } from '../polling/poller';
 
 /**
  * Reads one PID with a plain request, for as long as a passing fault can last. An error in the
@@ -39,8 +38,8 @@ export async function canReadPid(client: Elm327Client, pid: Pid): Promise<boolea
  * waits out any fault that affects every request.
  */
 export async function tryRequest(client: Elm327Client, request: PidRequest): Promise<ReadResult> {
-  const result = await client.readPids(request, POLLING_TIMEOUT_MS);
+  const result = await client.readPids(request);
   if (result.error === null) return result;
   await readWithRetries(client, RPM_PID);
-  return client.readPids(request, POLLING_TIMEOUT_MS);
+  return client.readPids(request);
 }
