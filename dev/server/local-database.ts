@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { escapeIdentifier } from 'pg';
+import { DatabaseError, escapeIdentifier } from 'pg';
 
 import { migrateDatabase, runWithClient } from '../../server/database/database';
 
@@ -23,25 +23,28 @@ export async function runAdminStatement(databaseUrl: string, statement: string):
   await runWithClient(adminUrl, (client) => client.query(statement));
 }
 
-/** Migrates the database at `databaseUrl`, creating it if it does not exist. */
-export async function prepareDatabase(databaseUrl: string): Promise<void> {
+async function createAndMigrateDatabase(databaseUrl: string): Promise<void> {
   try {
-    await migrateDatabase(databaseUrl).catch(async (error: NodeJS.ErrnoException) => {
-      if (error.code !== UNDEFINED_DATABASE_CODE) throw error;
-      const databaseName = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
-      await runAdminStatement(databaseUrl, `create database ${escapeIdentifier(databaseName)}`);
-      await migrateDatabase(databaseUrl);
-    });
+    await migrateDatabase(databaseUrl);
   } catch (error) {
-    const { message, code } = error as NodeJS.ErrnoException;
+    if (!(error instanceof DatabaseError) || error.code !== UNDEFINED_DATABASE_CODE) throw error;
+    const databaseName = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+    await runAdminStatement(databaseUrl, `create database ${escapeIdentifier(databaseName)}`);
+    await migrateDatabase(databaseUrl);
+  }
+}
+
+/** Migrates the database, creating it if it is missing. Rejects with one line of advice. */
+export async function prepareDatabase(databaseUrl: string): Promise<void> {
+  await createAndMigrateDatabase(databaseUrl).catch(({ message, code }: NodeJS.ErrnoException) => {
     throw new Error(
       `The purchase server cannot use PostgreSQL (${message || code}): start it, or set ` +
         'DATABASE_URL=postgres://USER:PASSWORD@HOST:5432/obd_gear_indicator',
     );
-  }
+  });
 }
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   name: string;
   url: string;
   drop(): Promise<void>;

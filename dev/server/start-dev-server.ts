@@ -14,7 +14,7 @@ interface DevServerOptions extends Pick<ServerDependencies, 'databaseUrl' | 'log
   environment: Record<string, string | undefined>;
 }
 
-export interface DevServer {
+interface DevServer {
   url: string;
   app: FastifyInstance;
   gateway: FakePaymentGateway;

@@ -4,7 +4,7 @@ import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { Client, Pool } from 'pg';
 
-const TIMEOUT_MS = 3000;
+const TIMEOUT_MS = 5000;
 const MIGRATION_LOCK_ID = 1;
 
 export type ServerDatabase = NodePgDatabase & { $client: Pool };

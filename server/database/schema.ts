@@ -2,6 +2,7 @@ import { integer, pgEnum, pgTable, text, timestamp, unique, uuid } from 'drizzle
 
 import { CHECKOUT_STATUSES } from '../payments/payment-gateway';
 
+/** @public drizzle-kit finds the enum among this file's exports. */
 export const checkoutStatus = pgEnum('checkout_status', CHECKOUT_STATUSES);
 
 /**

@@ -32,6 +32,7 @@ export function handleError(
   reply: FastifyReply,
 ): void {
   const { statusCode, message } = describeError(error);
-  if (statusCode >= 500) request.log.error(error);
+  // Drizzle's wrapper error quotes the query's parameters, so its cause is logged instead.
+  if (statusCode >= 500) request.log.error(error.cause ?? error);
   reply.code(statusCode).send({ error: message });
 }

@@ -1,14 +1,14 @@
 import { expect, test } from '@playwright/test';
 
 import { createTemporaryDatabase } from '../../dev/server/local-database';
+import { startServerProcess } from '../../dev/server/server-process';
 import { Preview } from '../support/preview-fixture';
-import { startServerScript } from '../support/script-process';
 
 let database;
 let server;
 
 async function startServer() {
-  server = await startServerScript('dev/server/main.ts', { DATABASE_URL: database.url });
+  server = await startServerProcess('dev/server/main.ts', { DATABASE_URL: database.url });
 }
 
 async function openUpgrade(page) {

@@ -1,4 +1,4 @@
-import { requireNativeModule } from 'expo';
+import nativeModule from 'expo-web-browser/build/ExpoWebBrowser';
 import { AppState, Platform } from 'react-native';
 
 import { openCheckoutPage } from '../../src/native/checkout-page';
@@ -8,7 +8,6 @@ jest.mock('expo-linking', () => ({ createURL: (path) => `obd-gear-indicator://${
 
 /** Makes the native module behave as its source does. Returns a function that closes the page. */
 function installFakeBrowser() {
-  const nativeModule = requireNativeModule('ExpoWebBrowser');
   if (Platform.OS === 'android') {
     nativeModule.openBrowserAsync = async () => ({ type: 'opened' });
     return () => AppState.addEventListener.mock.lastCall[1]('active');

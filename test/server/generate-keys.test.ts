@@ -4,7 +4,7 @@ import { parseEnvironment, productionEnvironmentSchema } from '../../server/conf
 import { signEntitlementToken } from '../../server/purchases/entitlement-token';
 import { verifyEntitlementToken } from '../../src/purchases/entitlement-token';
 import { createProductionEnvironment } from '../support/production-environment';
-import { runScript } from '../support/script-process';
+import { runScript } from '../support/run-script';
 
 test('the printed public key verifies tokens signed with the printed private key', async () => {
   const keys = parseEnv(runScript('server/generate-keys.ts').stdout);

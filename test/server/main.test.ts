@@ -1,6 +1,7 @@
+import { startServerProcess } from '../../dev/server/server-process';
 import { createProductionEnvironment } from '../support/production-environment';
 import { setUpPurchaseServers } from '../support/purchase-server';
-import { runScript, startServerScript } from '../support/script-process';
+import { runScript } from '../support/run-script';
 
 const { getDatabase } = setUpPurchaseServers();
 
@@ -23,7 +24,7 @@ describe('with a complete environment', () => {
 
   beforeEach(async () => {
     const environment = createProductionEnvironment({ DATABASE_URL: getDatabase().url });
-    server = await startServerScript('server/main.ts', environment);
+    server = await startServerProcess('server/main.ts', environment);
   });
   afterEach(() => server.stop());
 

@@ -19,9 +19,9 @@ const TITLE = 'Restore purchases';
 const UNKNOWN_CODE_MESSAGE = 'No purchase has this code. Check it against your receipt.';
 const SEARCHING_TEXT: ResultText = {
   icon: Search,
-  iconColour: 'text',
+  iconColour: 'muted',
   title: 'Looking for your purchase…',
-  message: 'This needs an internet connection and takes a few seconds at most.',
+  message: 'This needs an internet connection and can take a few seconds.',
 };
 
 /** Tries the stored restore code on opening, then takes a typed one. */

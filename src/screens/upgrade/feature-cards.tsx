@@ -1,20 +1,23 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { AppText } from '../../ui/app-text';
 import { GBar } from '../../ui/instruments/g-bar';
 import { LedBar } from '../../ui/instruments/led-bar';
-import { RevMatchBar } from '../../ui/instruments/rev-match-bar';
+import { REV_MATCH_BAR_HEIGHT, RevMatchBar } from '../../ui/instruments/rev-match-bar';
 import { Card } from '../../ui/layout/card';
+import { useIsLandscape } from '../../ui/layout/use-is-landscape';
+import { SPACING } from '../../ui/tokens';
 
 /** The three unlocked instruments, as they look during a matched downshift under braking. */
 export function FeatureCards(): ReactElement {
   const revDelta = useSharedValue(50);
-  const gForce = useSharedValue({ accelG: -0.33, peakPosG: 0, peakNegG: -0.5 });
+  const gForce = useSharedValue({ accelG: -0.6, peakPosG: 0, peakNegG: -0.8 });
+  const isLandscape = useIsLandscape();
 
   return (
-    <>
+    <View style={[styles.cards, isLandscape && styles.row]}>
       <FeatureCard title="RPM LED bar" description="Twelve shift lights, set to your engine.">
         <LedBar level={9} height={20} />
       </FeatureCard>
@@ -27,7 +30,7 @@ export function FeatureCards(): ReactElement {
       <FeatureCard title="G-force bar" description="Braking and acceleration, with peak hold.">
         <GBar gForce={gForce} />
       </FeatureCard>
-    </>
+    </View>
   );
 }
 
@@ -38,9 +41,12 @@ interface FeatureCardProps {
 }
 
 function FeatureCard({ title, description, children }: FeatureCardProps): ReactElement {
+  const isLandscape = useIsLandscape();
   return (
-    <Card>
-      <View aria-hidden>{children}</View>
+    <Card style={isLandscape && styles.cardInRow}>
+      <View aria-hidden style={isLandscape && styles.instrumentInRow}>
+        {children}
+      </View>
       <View accessible>
         <AppText variant="heading">{title}</AppText>
         <AppText colour="muted">{description}</AppText>
@@ -48,3 +54,10 @@ function FeatureCard({ title, description, children }: FeatureCardProps): ReactE
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  cards: { gap: SPACING.gap },
+  row: { flexDirection: 'row' },
+  cardInRow: { flex: 1, gap: 4, paddingVertical: SPACING.gap },
+  instrumentInRow: { height: REV_MATCH_BAR_HEIGHT, justifyContent: 'center' },
+});

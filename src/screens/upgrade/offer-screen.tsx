@@ -8,11 +8,12 @@ import type { EntitlementState, PurchaseResult } from '../../state/purchases/ent
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/controls/button';
 import { Columns } from '../../ui/layout/columns';
-import { Notice } from '../../ui/layout/notice';
+import { Footnote } from '../../ui/layout/footnote';
 import { Screen } from '../../ui/layout/screen';
 import { useIsLandscape } from '../../ui/layout/use-is-landscape';
 import { SPACING } from '../../ui/tokens';
 import { RESULT_TEXTS } from '../shared/purchase/result-text';
+import { ResultNotice } from '../shared/purchase/result-view';
 import { BuyButton } from './buy-button';
 import { FeatureCards } from './feature-cards';
 
@@ -31,32 +32,34 @@ function selectResult({
 export function OfferScreen(): ReactElement {
   const state = useSnapshot(useAppState().entitlement.state);
   const result = selectResult(state);
-  const ButtonGroup = useIsLandscape() ? Columns : Fragment;
+  const isLandscape = useIsLandscape();
+  const ButtonGroup = isLandscape ? Columns : Fragment;
 
   return (
     <Screen
       // A new key scrolls back to the top, where the result appears.
       key={result}
       title="Upgrade"
+      isWide={isLandscape}
       footer={
         <ButtonGroup>
           <BuyButton />
           <Button
             label="Restore"
-            variant="plain"
+            variant={isLandscape ? 'secondary' : 'plain'}
             isDisabled={state.operation === 'purchase'}
             onPress={() => router.navigate('/restore')}
           />
         </ButtonGroup>
       }
     >
-      <View style={styles.headline}>
+      <View style={!isLandscape && styles.headline}>
         {result ? (
-          <Notice {...RESULT_TEXTS[result]} />
+          <ResultNotice {...RESULT_TEXTS[result]} />
         ) : (
           <>
             <AppText role="heading" variant="display">
-              Practise every{'\n'}downshift
+              Practise every{isLandscape ? ' ' : '\n'}downshift
             </AppText>
             <AppText variant="lead" colour="muted">
               One purchase. No subscription, no account.
@@ -65,6 +68,10 @@ export function OfferScreen(): ReactElement {
         )}
       </View>
       <FeatureCards />
+      <Footnote>
+        Reading your car needs a Bluetooth LE ELM327 adapter, sold separately. Rev-matching is for
+        manual gearboxes.
+      </Footnote>
     </Screen>
   );
 }

@@ -3,11 +3,10 @@ import { useSnapshot } from 'valtio';
 
 import { useAppState } from '../../state/app-state-context';
 import { Button } from '../../ui/controls/button';
-import { Notice } from '../../ui/layout/notice';
 import { Screen } from '../../ui/layout/screen';
 import { RestoreCodeCard } from '../shared/purchase/restore-code-card';
 import { RESULT_TEXTS } from '../shared/purchase/result-text';
-import { ResultView } from '../shared/purchase/result-view';
+import { ResultNotice, ResultView } from '../shared/purchase/result-view';
 
 export function PendingScreen(): ReactElement {
   const { entitlement } = useAppState();
@@ -24,7 +23,7 @@ export function PendingScreen(): ReactElement {
         />
       }
     >
-      {result && result !== 'pending' && <Notice {...RESULT_TEXTS[result]} />}
+      {result && result !== 'pending' && <ResultNotice {...RESULT_TEXTS[result]} />}
       <ResultView
         {...RESULT_TEXTS.pending}
         message="Some banks take a few days. The app unlocks by itself once the payment arrives."

@@ -1,14 +1,17 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 
+import { startServerProcess } from '../../../dev/server/server-process';
 import { setUpPurchaseServers } from '../../support/purchase-server';
-import { runScript, startServerScript } from '../../support/script-process';
+import { runScript } from '../../support/run-script';
 
 const { getDatabase } = setUpPurchaseServers();
 
 test('the dev server creates and migrates a database that does not exist', async () => {
   await getDatabase().drop();
-  const server = await startServerScript('dev/server/main.ts', { DATABASE_URL: getDatabase().url });
+  const server = await startServerProcess('dev/server/main.ts', {
+    DATABASE_URL: getDatabase().url,
+  });
 
   const response = await fetch(`${server.url}/v1/entitlements`, {
     method: 'POST',

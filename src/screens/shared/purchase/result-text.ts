@@ -65,7 +65,7 @@ export const RESULT_TEXTS: Record<PurchaseResult, ResultText> = {
   },
   'not-found': {
     icon: KeyRound,
-    iconColour: 'text',
+    iconColour: 'muted',
     title: 'No purchase found',
     message: 'New phone, or reinstalled the app? Use the restore code on your payment receipt.',
   },

@@ -5,11 +5,10 @@ import { useSnapshot } from 'valtio';
 import { useAppState } from '../../../state/app-state-context';
 import { Button } from '../../../ui/controls/button';
 import { Columns } from '../../../ui/layout/columns';
-import { Notice } from '../../../ui/layout/notice';
 import { Screen } from '../../../ui/layout/screen';
 import { RestoreCodeCard } from './restore-code-card';
 import { RESULT_TEXTS, UNLOCKED_TEXT } from './result-text';
-import { ResultView } from './result-view';
+import { ResultNotice, ResultView } from './result-view';
 
 /** What Upgrade and Restore show once the app is unlocked. */
 export function UnlockedScreen({ title }: { title: string }): ReactElement {
@@ -26,7 +25,7 @@ export function UnlockedScreen({ title }: { title: string }): ReactElement {
         </Columns>
       }
     >
-      {result && !isSuccess && <Notice {...RESULT_TEXTS[result]} />}
+      {result && !isSuccess && <ResultNotice {...RESULT_TEXTS[result]} />}
       <ResultView {...(isSuccess ? RESULT_TEXTS[result] : UNLOCKED_TEXT)} />
       <RestoreCodeCard />
     </Screen>
