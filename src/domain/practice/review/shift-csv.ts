@@ -4,6 +4,8 @@ import type { PracticeShift } from './practice-drive';
 
 /** Makes Excel read the file as UTF-8. */
 const BYTE_ORDER_MARK = '\uFEFF';
+/** Papa Parse's default pattern misses a formula that holds a line break. */
+const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 
 /** Returns one row for each shift, in metric units. Text that looks like a formula is escaped. */
 export function formatShiftsAsCsv(vehicleName: string, shifts: readonly PracticeShift[]): string {
@@ -19,5 +21,5 @@ export function formatShiftsAsCsv(vehicleName: string, shifts: readonly Practice
     shift_time_ms: Math.round(shift.durationMs),
     braking_g: Number(shift.brakingG.toFixed(2)),
   }));
-  return BYTE_ORDER_MARK + unparse(rows, { escapeFormulae: true });
+  return BYTE_ORDER_MARK + unparse(rows, { escapeFormulae: FORMULA_PATTERN });
 }
