@@ -11,7 +11,7 @@ export type ProfileName = (typeof PROFILE_NAMES)[number];
  * Round trip = `baseLatencyMs` ± `jitterMs` + 3 ms for each extra frame, plus `ecuTimeoutMs`
  * unless an honoured count suffix is reached.
  */
-export interface AdapterProfile {
+interface AdapterProfile {
   bus: 'can' | 'k-line';
   baseLatencyMs: number;
   jitterMs: number;

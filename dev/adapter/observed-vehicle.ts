@@ -6,7 +6,7 @@ const TIME_RESOLUTION_MS = 1;
 
 interface ObservedVehicle {
   model: VehicleModel;
-  /** True if RPM and time are those of the latest request, and speed is at most one request older. */
+  /** True if RPM and time are from the latest request, and speed is at most one request older. */
   isCorrectSample(sample: LiveSample): boolean;
 }
 

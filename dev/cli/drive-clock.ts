@@ -1,4 +1,4 @@
-export interface DriveClock {
+interface DriveClock {
   /** Converts a `performance.now()` time, by default the present one, to the drive's time. */
   getTimeMs(monotonicMs?: number): number;
   /** Only the first call has an effect. */

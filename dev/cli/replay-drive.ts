@@ -16,7 +16,7 @@ export interface ReplaySource {
   vehicleModel: VehicleModel;
 }
 
-export interface ReplayOptions extends DriveListener {
+interface ReplayOptions extends DriveListener {
   config: DriveConfig;
   adapter?: Partial<AdapterSettings>;
   onSample?(sample: LiveSample): void;

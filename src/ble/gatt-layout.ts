@@ -1,7 +1,7 @@
 import type { BleCharacteristic, WriteMode } from './ble-central';
 import { expandUuid } from './uuid';
 
-export interface GattLayout {
+interface GattLayout {
   notifyCharacteristic: BleCharacteristic;
   writeCharacteristic: BleCharacteristic;
   writeMode: WriteMode;

@@ -4,8 +4,8 @@ import {
   type AdapterSessionOptions,
 } from './session/adapter-session';
 
-/** Every method may be called from within `onStatus` and `onSample`. None prompts for permission. */
-export interface AdapterConnection {
+/** Any method may be called from `onStatus` and `onSample`. None prompts for permission. */
+interface AdapterConnection {
   /**
    * Does nothing while this device is connecting, polling or reconnecting, resumes polling after
    * `pause`, and otherwise starts a new connection.

@@ -1,6 +1,6 @@
 import type { Pid } from './pids';
 
-export type Elm327ErrorReason =
+type Elm327ErrorReason =
   | { code: 'no-response' }
   /** The adapter restarted and lost its settings. */
   | { code: 'adapter-reset' }

@@ -11,7 +11,7 @@ export interface SerialDevice {
   close(): void;
 }
 
-export interface SerialDeviceListener {
+interface SerialDeviceListener {
   onData(data: string): void;
   /** The device went away, which drops the link. */
   onClose(): void;

@@ -48,6 +48,7 @@ export function* runObdRequest(
   const busError = context.chip.isBusOpen ? null : yield* openBus(context);
   if (busError) return [busError];
 
+  context.ignitionOffRequestCount = faults.ignitionOff ? context.ignitionOffRequestCount + 1 : 0;
   const isCountHonoured = countDigit && profile.honoursCount && !faults.countIgnored;
   const lines = yield* exchangeFrames(
     context,
@@ -64,7 +65,6 @@ function listListeningEcus(context: SimulatorContext): Ecu[] {
   const { chip, settings } = context;
   const { faults } = settings;
   const bus = getVehicleBus(settings).kind;
-  context.ignitionOffRequestCount = faults.ignitionOff ? context.ignitionOffRequestCount + 1 : 0;
   const minTimeoutMs = bus === 'can' && !faults.slowEcu ? MIN_CAN_TIMEOUT_MS : DEFAULT_TIMEOUT_MS;
   const gapMs = performance.now() - context.lastObdResponseMs;
 

@@ -69,7 +69,7 @@ export function createSimulatorContext(inputs: SimulatorInputs): SimulatorContex
   };
 }
 
-export interface VehicleBus {
+interface VehicleBus {
   kind: 'can' | 'k-line' | 'j1850';
   protocolNumber: number;
 }

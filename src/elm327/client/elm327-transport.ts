@@ -11,7 +11,7 @@ export type Exchange<Result> =
   | { error: null; result: Result; sentAtMs: number; latencyMs: number }
   | { error: 'timeout' | 'unreadable' };
 
-export interface Elm327Transport {
+interface Elm327Transport {
   /**
    * Sends one command and waits for its response; calls must not overlap. A response that
    * `matchResponse` declines may be left over from an earlier command, so the real one gets a grace

@@ -6,7 +6,7 @@ const MAX_FAILURE_COUNT = 3;
  */
 const MIN_OUTAGE_MS = 2000;
 
-export interface FailureCounter {
+interface FailureCounter {
   /** Failures since creation or the last `reset`. */
   getCount(): number;
   addFailure(): void;

@@ -13,7 +13,7 @@ const DATA_LINE_PATTERN = /^(?:[\dA-F]{2})+$/;
 const MULTI_FRAME_LINE_PATTERN = /^(?:[\dA-F]{3}$|[\dA-F]:)/;
 
 /** One ECU's message. */
-export interface ObdMessage {
+interface ObdMessage {
   /** Null unless headers are on. */
   address: string | null;
   /** Hexadecimal, from the mode byte on. Some adapters append the frame's padding. */

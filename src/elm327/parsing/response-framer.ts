@@ -6,7 +6,7 @@ const MAX_RESPONSE_LENGTH = 1024;
 /** Stands in for a response that overflowed the buffer; the ELM327's own text for that. */
 const OVERFLOW_RESPONSE = 'BUFFER FULL';
 
-export interface ResponseFramer {
+interface ResponseFramer {
   /** Returns the text before each prompt that `chunk` completes. */
   addChunk(chunk: string): string[];
 }

@@ -5,7 +5,7 @@ import { createFailureCounter } from '../client/failure-counter';
 import type { FormSelector } from './form-selector';
 import { listAllRequests, listSampleRequests } from './request-form';
 
-export interface Poller {
+interface Poller {
   /** Makes one attempt at a sample, and resolves to null if it fails. */
   pollSample(): Promise<LiveSample | null>;
   /** True once the failures since the last valid sample have reached their limit. */

@@ -17,7 +17,7 @@ import { getRequestGapMs, parseProtocol, restoreProtocol, type ObdProtocol } fro
 
 /** `ATZ` takes up to 1.2 s. The attempts outlast the pairing dialog, which closes after 30 s. */
 const FIRST_RESET = { attemptCount: 10, timeoutMs: 3000 };
-/** A second `ATZ`, in step with the 2 s between reconnection attempts, before the link is closed. */
+/** When reconnecting, an unanswered `ATZ` is repeated after 2 s, and then the link is reopened. */
 const LATER_RESET = { attemptCount: 2, timeoutMs: 2000 };
 /** Any byte sent during a protocol search aborts it. */
 export const SEARCH_TIMEOUT_MS = 30_000;

@@ -90,6 +90,20 @@ test('stale OBD data is not taken for the response to an AT command', async () =
   expect(await runToCompletion(client.sendCommand('ATDPN'))).toBe('A6');
 });
 
+test('an AT command that a responsive adapter ignores gives null', async () => {
+  const { client } = await createScriptedClient([], ['OK\r>'], [], ['OK\r>'], []);
+
+  expect(await runToCompletion(client.sendCommand('ATDPN'))).toBeNull();
+});
+
+test('an AT command to a silent adapter rejects', async () => {
+  const { client } = await createScriptedClient();
+
+  expect(await runToCompletion(client.sendCommand('ATDPN'))).toMatchObject({
+    reason: { code: 'no-response' },
+  });
+});
+
 test('closing rejects the request under way', async () => {
   const { client, readSpeed } = await createScriptedClient();
   setTimeout(client.close, 500);

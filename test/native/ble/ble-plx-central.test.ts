@@ -3,6 +3,7 @@ import { BleManager } from 'react-native-ble-plx';
 
 import { createBlePlxCentral } from '../../../src/native/ble/ble-plx-central';
 import {
+  BleModule,
   CHARACTERISTIC_UUID,
   createNativeError,
   DEVICE_ID,
@@ -10,7 +11,10 @@ import {
   SERVICE_UUID,
 } from './fake-ble-module';
 
-jest.mock('react-native-ble-plx/src/BleModule', () => jest.requireActual('./fake-ble-module'));
+jest.mock('react-native-ble-plx/src/BleModule', () => ({
+  ...jest.requireActual('react-native-ble-plx/src/BleModule'),
+  BleModule: jest.requireActual('./fake-ble-module').BleModule,
+}));
 
 let radio;
 let central;
@@ -50,7 +54,7 @@ async function openConnection() {
 
 describe('availability', () => {
   test('creating the central creates no native client, which would prompt', () => {
-    expect(radio.module.createClient).not.toHaveBeenCalled();
+    expect(BleModule.createClient).not.toHaveBeenCalled();
   });
 
   test.each([
@@ -107,7 +111,7 @@ describe('scanning', () => {
   test('a scan has no service filter and asks for repeated advertisements', () => {
     central.startScan(jest.fn(), jest.fn());
 
-    expect(radio.module.startDeviceScan).toHaveBeenCalledWith(null, {
+    expect(BleModule.startDeviceScan).toHaveBeenCalledWith(null, {
       allowDuplicates: true,
       scanMode: 2,
     });
@@ -166,7 +170,7 @@ describe('connecting', () => {
   });
 
   test('a refused request for high priority leaves the link open', async () => {
-    const requestPriority = radio.module.requestConnectionPriorityForDevice;
+    const requestPriority = BleModule.requestConnectionPriorityForDevice;
     requestPriority.mockRejectedValue(createNativeError(4));
     await openConnection();
 

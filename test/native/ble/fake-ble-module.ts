@@ -1,4 +1,4 @@
-import { DeviceEventEmitter, NativeEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 // A fake of ble-plx's native module, under the library's real JavaScript. It follows BleModule.java
 // and MultiplatformBleAdapter's BleModule.swift, including where the two differ.
@@ -14,7 +14,6 @@ const DEVICE_NOT_CONNECTED = 205;
 const SERVICES_NOT_DISCOVERED = 303;
 const STEP_MS = 100;
 
-export const EventEmitter = NativeEventEmitter;
 export const BleModule = {};
 
 export function createNativeError(errorCode) {
@@ -36,7 +35,6 @@ export function installFakeRadio() {
     isConnected: false,
     isScanning: false,
     writes: [],
-    module: BleModule,
     setState(state) {
       radio.state = state;
       DeviceEventEmitter.emit('StateChangeEvent', state);
