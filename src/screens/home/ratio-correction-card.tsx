@@ -2,8 +2,8 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactElement } from 'react';
 import { useSnapshot } from 'valtio';
 
-import { findCorrection } from '../../domain/learning/correction/ratio-correction';
 import { describeCorrection } from '../../domain/learning/correction/describe-correction';
+import { findCorrection } from '../../domain/learning/correction/ratio-correction';
 import { getRatioTable } from '../../domain/learning/ratio-table';
 import { useActiveVehicle, useAppState } from '../../state/app-state-context';
 import { isSpeedLocked } from '../../state/connection/connection-state';

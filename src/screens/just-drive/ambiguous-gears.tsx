@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 
 import { formatGearName } from '../../domain/format/format-number';
+import type { AmbiguousRatio } from '../../domain/learning/just-drive/ratio-learner';
 import { useAppState, useSettings } from '../../state/app-state-context';
 import { isCarMoving } from '../../state/connection/connection-state';
 import type { JustDriveSession } from '../../state/learning/just-drive-session';
@@ -18,60 +19,70 @@ import { formatExampleSpeed } from '../shared/learning/ratio-text';
 /** Asks for one gear's number at a time, since one answer often settles the rest. */
 export function AmbiguousGears({ justDrive }: { justDrive: JustDriveSession }): ReactElement {
   const { connection } = useAppState();
-  const { speedUnit } = useSettings();
   const { result, assignedRatios } = useSnapshot(justDrive.state);
   const isMoving = useSelector(connection.state, isCarMoving);
   useActiveEffect(connection.requestPolling);
 
-  const [ratio, ...tallerRatios] = result.ambiguousRatios;
-  const undoButton = assignedRatios.length > 0 && (
-    <Button
-      label="Undo my choice"
-      variant="secondary"
-      isDisabled={isMoving}
-      onPress={justDrive.clearAssignedGears}
-    />
-  );
-
-  if (!ratio) {
+  if (isMoving) {
     return (
       <Notice
-        icon={CircleCheck}
-        iconColour="green"
-        title="Settled"
-        message="Every gear from this drive now has its number."
-      >
-        {undoButton}
-      </Notice>
+        icon={CircleQuestionMark}
+        title="Stop the car to continue"
+        message="This drive didn’t show the number of every gear it found."
+      />
     );
   }
-  const { rpmPerKmh, possibleGears } = ratio;
-  const subject = tallerRatios.length > 0 ? 'The lowest gear without a number' : 'It';
-  const clue = `${subject} does ${formatExampleSpeed(rpmPerKmh, speedUnit)}.`;
+  const questions = [...assignedRatios, ...result.ambiguousRatios.slice(0, 1)];
   return (
-    <Notice
-      icon={CircleQuestionMark}
-      title={isMoving ? 'Stop the car to choose' : 'Which gear is this?'}
-      message={clue}
-    >
+    <>
+      {questions.map((ratio) => (
+        <GearQuestion
+          key={ratio.rpmPerKmh}
+          ratio={ratio}
+          onAnswer={(gear) => justDrive.assignGear(ratio, gear)}
+        />
+      ))}
+    </>
+  );
+}
+
+interface GearQuestionProps {
+  /** `gear` is the answer given so far. */
+  ratio: AmbiguousRatio & { gear?: number };
+  onAnswer: (gear: number | null) => void;
+}
+
+function GearQuestion({ ratio, onAnswer }: GearQuestionProps): ReactElement {
+  const { speedUnit } = useSettings();
+  const heading =
+    ratio.gear === undefined
+      ? { icon: CircleQuestionMark, title: 'Which gear is this?' }
+      : {
+          icon: CircleCheck,
+          iconColour: 'green' as const,
+          title: `This is ${formatGearName(ratio.gear)} gear`,
+        };
+  return (
+    <Notice {...heading} message={`It does ${formatExampleSpeed(ratio.rpmPerKmh, speedUnit)}.`}>
       <View style={styles.choices}>
-        {possibleGears.map((gear) => (
+        {ratio.possibleGears.map((gear) => (
           <Button
             key={gear}
             label={formatGearName(gear)}
-            variant="secondary"
-            isDisabled={isMoving}
-            onPress={() => justDrive.assignGear({ gear, rpmPerKmh })}
+            variant={gear === ratio.gear ? 'primary' : 'secondary'}
+            onPress={() => onAnswer(gear)}
             style={styles.choice}
           />
         ))}
       </View>
-      {undoButton}
+      {ratio.gear !== undefined && (
+        <Button label="Undo my choice" variant="plain" onPress={() => onAnswer(null)} />
+      )}
     </Notice>
   );
 }
 
 const styles = StyleSheet.create({
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.tight },
-  choice: { flexGrow: 1, flexBasis: 56 },
+  choice: { flexGrow: 1, minWidth: 56 },
 });

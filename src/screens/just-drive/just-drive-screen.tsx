@@ -8,8 +8,16 @@ import { Button } from '../../ui/controls/button';
 import { LearningRoute, type LearningDriveProps } from '../shared/learning/learning-route';
 import { LearningSummary } from '../shared/learning/learning-summary';
 import { LiveScreen } from '../shared/learning/live-screen';
+import { useLeaveConfirmation } from '../shared/use-leave-confirmation';
 import { AmbiguousGears } from './ambiguous-gears';
 import { GearDial } from './gear-dial';
+
+const DISCARD_CONFIRMATION = {
+  title: 'Leave gears without a number?',
+  message: 'A gear is saved only once it has its number.',
+  confirmLabel: 'Leave',
+  cancelLabel: 'Stay',
+};
 
 export function JustDriveScreen(): ReactElement {
   return <LearningRoute title="Just drive" Drive={JustDrive} />;
@@ -20,6 +28,7 @@ function JustDrive({ title, session, storedRatios }: LearningDriveProps): ReactE
   const { result, idleRpm, assignedRatios, isFinished } = useSnapshot(justDrive.state);
   const ratios = result.rpmPerKmh;
   const ambiguousCount = result.ambiguousRatios.length;
+  useLeaveConfirmation(ambiguousCount > 0, DISCARD_CONFIRMATION);
 
   if (isFinished) {
     return (

@@ -43,7 +43,7 @@ export function CountdownDial({ guided, size }: CountdownDialProps): ReactElemen
         >
           {remainingS}
         </AppText>
-        <AppText variant="lead" colour="muted" align="center" maxFontSizeMultiplier={1.2}>
+        <AppText colour="muted" align="center" maxFontSizeMultiplier={1.2}>
           {remainingS === 1 ? 'second' : 'seconds'}
         </AppText>
       </View>

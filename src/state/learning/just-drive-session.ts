@@ -11,6 +11,7 @@ import {
 } from '../../domain/learning/just-drive/just-drive-prompts';
 import {
   createRatioLearner,
+  type AmbiguousRatio,
   type LearningResult,
 } from '../../domain/learning/just-drive/ratio-learner';
 import {
@@ -26,7 +27,7 @@ interface JustDriveState {
   result: LearningResult;
   idleRpm: number | null;
   /** The ambiguous ratios that the driver has numbered. */
-  assignedRatios: readonly NumberedRatio[];
+  assignedRatios: readonly (AmbiguousRatio & NumberedRatio)[];
   isFinished: boolean;
 }
 
@@ -35,8 +36,8 @@ export interface JustDriveSession {
   /** Follows the car until the returned function is called. Progress is kept for the next start. */
   start(): () => void;
   setFinished(isFinished: boolean): void;
-  assignGear(ratio: NumberedRatio): void;
-  clearAssignedGears(): void;
+  /** Null withdraws the number. Assignments made after this ratio's depended on it, and are dropped. */
+  assignGear(ratio: AmbiguousRatio, gear: number | null): void;
   getChartSamples(): ChartSample[];
 }
 
@@ -86,8 +87,10 @@ export function createJustDriveSession(
     }
   }
 
-  function setAssignedRatios(assignedRatios: readonly NumberedRatio[]): void {
-    state.assignedRatios = assignedRatios;
+  function assignGear(ratio: AmbiguousRatio, gear: number | null): void {
+    const index = state.assignedRatios.findIndex(({ rpmPerKmh }) => rpmPerKmh === ratio.rpmPerKmh);
+    const earlier = index === -1 ? state.assignedRatios : state.assignedRatios.slice(0, index);
+    state.assignedRatios = ref(gear === null ? [...earlier] : [...earlier, { ...ratio, gear }]);
     updateResult();
   }
 
@@ -110,8 +113,7 @@ export function createJustDriveSession(
     setFinished(isFinished) {
       state.isFinished = isFinished;
     },
-    assignGear: (ratio) => setAssignedRatios([...state.assignedRatios, ratio]),
-    clearAssignedGears: () => setAssignedRatios([]),
+    assignGear,
     getChartSamples: chartSampler.getSamples,
   };
 }

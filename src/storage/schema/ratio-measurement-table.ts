@@ -1,5 +1,6 @@
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { MeasuredRatio } from '../../domain/learning/correction/drive-measurement';
 import type { NumberedRatio } from '../../domain/learning/ratio-table';
 import { vehicleProfiles } from './vehicle-tables';
 
@@ -8,7 +9,7 @@ export const ratioMeasurements = sqliteTable('ratio_measurements', {
     .primaryKey()
     .references(() => vehicleProfiles.id, { onDelete: 'cascade' }),
   measuredRatios: text('measured_ratios', { mode: 'json' })
-    .$type<readonly NumberedRatio[]>()
+    .$type<readonly MeasuredRatio[]>()
     .notNull(),
   dismissedRatios: text('dismissed_ratios', { mode: 'json' })
     .$type<readonly NumberedRatio[]>()

@@ -1,15 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { selectVehicles } from '../../../src/storage/vehicle-queries';
+import { insertNewTyreMeasurement } from '../../support/ratio-measurement-fixture';
 import {
   advanceTime,
   CONNECTION_TIME_MS,
+  fillField,
   goBack,
   pressButton,
   renderApp,
 } from '../../support/render-app';
 import { createEnteredVehicle } from '../../support/vehicle-fixtures';
-import { insertNewTyreMeasurement } from '../../support/ratio-measurement-fixture';
 
 function openHomeWithOffer() {
   return renderApp({ vehicles: [createEnteredVehicle()], insertRows: insertNewTyreMeasurement });
@@ -56,6 +57,16 @@ test('accepting removes the offer', async () => {
   await openHomeWithOffer();
   await pressButton('Correct');
   expect(screen.queryByText('New tyres?')).toBeNull();
+});
+
+test('an accepted correction survives editing and saving the entered vehicle', async () => {
+  const app = await openHomeWithOffer();
+  await pressButton('Correct');
+  await app.relaunch(`/vehicle-setup?vehicleId=${app.vehicleIds[0]}`);
+  await fillField('Name', 'Track car');
+  await pressButton('Save');
+  const [{ name, gears }] = selectVehicles(app.database);
+  expect([name, gears[2].rpmPerKmh]).toEqual(['Track car', expect.closeTo(52.83)]);
 });
 
 test('a dismissed offer stays away after a relaunch', async () => {

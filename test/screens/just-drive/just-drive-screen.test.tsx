@@ -65,7 +65,8 @@ test('a skipped gear is filled, and the stored ones stay as they are', async () 
 
 test('an ambiguous gear cannot be numbered on the move', async () => {
   await finishAfterCruise();
-  expect(screen.getByRole('button', { name: '5th' })).toBeDisabled();
+  expect(screen.getByText('Stop the car to continue')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: '5th' })).toBeNull();
 });
 
 test('an ambiguous gear is saved under the number chosen while stopped', async () => {
@@ -73,6 +74,21 @@ test('an ambiguous gear is saved under the number chosen while stopped', async (
   await app.feedSignals(0, 810, 1000);
   await pressButton('5th');
   expect(app.getStoredRatios()).toEqual([null, null, null, null, 31, null]);
+});
+
+test('choosing another number moves the stored ratio', async () => {
+  const app = await finishAfterCruise();
+  await app.feedSignals(0, 810, 1000);
+  await pressButton('5th');
+  await pressButton('4th');
+  expect(app.getStoredRatios()).toEqual([null, null, null, 31, null, null]);
+});
+
+test('leaving with an unnumbered gear asks first', async () => {
+  const app = await finishAfterCruise();
+  app.systemUi.requestConfirmation.mockResolvedValue(false);
+  await pressButton('Done');
+  expect(screen.getByText('0 of 6 gears learned')).toBeOnTheScreen();
 });
 
 test('undoing the choice clears the stored ratio', async () => {

@@ -27,7 +27,7 @@ describe('a whole drive', () => {
   test('speaks every step', async () => {
     const { audioOutput } = await completeDrive();
     expect(audioOutput.speak.mock.calls.flat()).toEqual([
-      'Stop the car. Let the engine idle with your foot off the accelerator.',
+      'Stop the car. Let the engine idle.',
       'Drive in gear 1, hold steady.',
       'Shift up to gear 2.',
       'Drive in gear 2, hold steady.',

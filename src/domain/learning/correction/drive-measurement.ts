@@ -8,36 +8,42 @@ const MAX_MATCH_ERROR = 0.05;
 /** Two measurements of an unchanged gear agree this closely. */
 export const MEASUREMENT_ERROR = 0.01;
 
+export interface MeasuredRatio extends NumberedRatio {
+  /** The gear's stored ratio at the time of the measurement. */
+  storedRpmPerKmh: number;
+}
+
 /** Returns the unsigned relative difference of `value` from `reference`. */
 export function getRelativeError(value: number, reference: number): number {
   return Math.abs(value / reference - 1);
 }
 
 /**
- * Returns the gears that a drive measured well. The stored ratios may be far off, so they number
- * a ratio only where the drive itself does not.
+ * Returns the stored gears that a drive measured well. Their ratios may be far off, so they
+ * number a measurement only where the drive itself does not.
  */
 export function measureGears(
   clusters: readonly RatioCluster[],
   storedRatios: RatioTable,
-): NumberedRatio[] {
+): MeasuredRatio[] {
   const blankRatios = storedRatios.map(() => null);
-  return numberClusters(clusters, blankRatios).flatMap((numbered) => {
-    const { rpmPerKmh, durationMs } = numbered.cluster;
-    const gear =
-      numbered.gear ??
-      listKnownRatios(storedRatios).find(
-        (stored) => getRelativeError(rpmPerKmh, stored.rpmPerKmh) <= MAX_MATCH_ERROR,
-      )?.gear;
-    return gear === undefined || durationMs < MIN_MEASURED_DURATION_MS ? [] : [{ gear, rpmPerKmh }];
+  return numberClusters(clusters, blankRatios).flatMap(({ cluster, gear }) => {
+    const { rpmPerKmh, durationMs } = cluster;
+    const stored = listKnownRatios(storedRatios).find((ratio) =>
+      gear === null
+        ? getRelativeError(rpmPerKmh, ratio.rpmPerKmh) <= MAX_MATCH_ERROR
+        : ratio.gear === gear,
+    );
+    if (!stored || durationMs < MIN_MEASURED_DURATION_MS) return [];
+    return [{ gear: stored.gear, rpmPerKmh, storedRpmPerKmh: stored.rpmPerKmh }];
   });
 }
 
 /** Adds the gears that only earlier drives measured, unless the vehicle has changed since. */
 export function mergeMeasurements(
-  earlier: readonly NumberedRatio[],
-  latest: readonly NumberedRatio[],
-): NumberedRatio[] {
+  earlier: readonly MeasuredRatio[],
+  latest: readonly MeasuredRatio[],
+): MeasuredRatio[] {
   const latestRatios = new Map(latest.map(({ gear, rpmPerKmh }) => [gear, rpmPerKmh]));
   const hasChanged = earlier.some(
     ({ gear, rpmPerKmh }) =>

@@ -7,21 +7,23 @@ import {
   type NumberedRatio,
   type RatioTable,
 } from '../ratio-table';
-import { getRelativeError, MEASUREMENT_ERROR } from './drive-measurement';
+import { getRelativeError, MEASUREMENT_ERROR, type MeasuredRatio } from './drive-measurement';
 
 const MAX_STORED_ERROR = 0.02;
 /** 1st is measured at low speed, and so only to about 2 % itself. */
 const MAX_STORED_FIRST_GEAR_ERROR = 0.04;
+/** Saving in Vehicle Setup can round a ratio by this much without the driver editing it. */
+const MAX_ROUNDING_ERROR = 0.001;
 
 export interface RatioMeasurement {
-  measuredRatios: readonly NumberedRatio[];
+  measuredRatios: readonly MeasuredRatio[];
   /** The values of the last correction that the driver declined. */
   dismissedRatios: readonly NumberedRatio[];
 }
 
 export interface RatioCorrection {
   /** The gears that change, in gear order; never empty. */
-  changes: readonly (NumberedRatio & { storedRpmPerKmh: number })[];
+  changes: readonly MeasuredRatio[];
   /** Measured ÷ stored if all gears share it, as after a tyre change; otherwise null. */
   commonFactor: number | null;
 }
@@ -31,10 +33,11 @@ export function findCorrection(
   storedRatios: RatioTable,
   { measuredRatios, dismissedRatios }: RatioMeasurement,
 ): RatioCorrection | null {
-  const comparisons = measuredRatios.flatMap((measured) => {
-    const storedRpmPerKmh = storedRatios[measured.gear - 1];
-    return storedRpmPerKmh ? [{ ...measured, storedRpmPerKmh }] : [];
-  });
+  // A ratio that was edited or learned after its measurement is the newer knowledge.
+  const comparisons = measuredRatios.filter(
+    ({ gear, storedRpmPerKmh }) =>
+      getRelativeError(storedRatios[gear - 1] ?? 0, storedRpmPerKmh) <= MAX_ROUNDING_ERROR,
+  );
   const wrongGears = comparisons.filter((measured) => isOff(measured, measured.storedRpmPerKmh));
   const isDismissed = wrongGears.every((measured) =>
     dismissedRatios.some(
@@ -62,7 +65,7 @@ function isOff({ gear, rpmPerKmh }: NumberedRatio, referenceRpmPerKmh: number): 
   return getRelativeError(rpmPerKmh, referenceRpmPerKmh) > maxError;
 }
 
-function findCommonFactor(comparisons: RatioCorrection['changes']): number | null {
+function findCommonFactor(comparisons: readonly MeasuredRatio[]): number | null {
   const factors = comparisons.map(({ rpmPerKmh, storedRpmPerKmh }) => rpmPerKmh / storedRpmPerKmh);
   const medianFactor = median(factors) ?? 1;
   const isShared =

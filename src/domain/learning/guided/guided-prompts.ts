@@ -7,14 +7,11 @@ import { MIN_HOLD_SPEED_KMH, SPEED_TOLERANCE_KMH } from './hold';
 export function describeStep(step: GuidedStep): Prompt {
   switch (step.kind) {
     case 'idle':
-      return createPrompt(
-        'Stop the car',
-        'Let the engine idle with your foot off the accelerator.',
-      );
+      return createPrompt('Stop the car', 'Let the engine idle.');
     case 'shift-up':
       return {
         title: 'Shift up',
-        detail: `Select gear ${step.gear} and settle at a steady speed.`,
+        detail: `Select gear ${step.gear} and hold your speed.`,
         speech: `Shift up to gear ${step.gear}.`,
       };
     case 'hold': {

@@ -17,10 +17,13 @@ export function findRestartCause(
   sample: LiveSample,
 ): 'gap' | 'speed-varied' | 'rpm-varied' | null {
   if (!isContiguous(window, sample)) return 'gap';
-  const speedChangeKmh = Math.abs(sample.speedKmh - getWindowMean(window, 'speedKmh'));
-  if (speedChangeKmh > SPEED_TOLERANCE_KMH) return 'speed-varied';
+  const meanSpeedKmh = getWindowMean(window, 'speedKmh');
+  if (Math.abs(sample.speedKmh - meanSpeedKmh) > SPEED_TOLERANCE_KMH) return 'speed-varied';
   const meanRpm = getWindowMean(window, 'rpm');
-  return Math.abs(sample.rpm - meanRpm) > RPM_TOLERANCE * meanRpm ? 'rpm-varied' : null;
+  if (Math.abs(sample.rpm - meanRpm) <= RPM_TOLERANCE * meanRpm) return null;
+  // `speedKmh` is filtered against spikes, so it can follow a real change later than RPM does.
+  const hasSpeedChanged = Math.abs(sample.reportedSpeedKmh - meanSpeedKmh) > SPEED_TOLERANCE_KMH;
+  return hasSpeedChanged ? 'speed-varied' : 'rpm-varied';
 }
 
 /** Returns the reason why steady driving does not count as a hold, if it does not. */

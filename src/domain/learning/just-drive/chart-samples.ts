@@ -8,7 +8,7 @@ const MIN_SAMPLES_PER_CELL = 2;
 
 export type ChartSample = Pick<LiveSample, 'speedKmh' | 'rpm'>;
 
-export interface ChartSampler {
+interface ChartSampler {
   addSample(sample: ChartSample): void;
   getSamples(): ChartSample[];
 }

@@ -11,7 +11,7 @@ const CERTAIN_GEAR_DURATION_MS = 20_000;
 /** `gear` is null for a ratio that has to be numbered. */
 type Candidate = Omit<GearAssignment, 'gear'> & { gear: number | null };
 
-export interface NumberedCluster {
+interface NumberedCluster {
   cluster: RatioCluster;
   /** Null if more than one number is plausible. */
   gear: number | null;

@@ -12,7 +12,7 @@ const MIN_SPEED_GAIN_KMH = 2.7;
 const MIN_MEAN_SPEED_GAIN_KMH = 3.8;
 
 /* A step is one gear's ratio divided by a higher gear's. */
-const MAX_STEP_FROM_LOW_GEARS = [2.2, 1.8, 1.6];
+const MAX_STEP_FROM_LOW_GEARS = [2.4, 1.8, 1.6];
 const MAX_STEP_FROM_HIGH_GEARS = 1.65;
 const MIN_FIRST_TO_SECOND_STEP = 1.4;
 const MIN_FIRST_TO_THIRD_STEP = 2.05;

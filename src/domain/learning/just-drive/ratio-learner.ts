@@ -12,7 +12,7 @@ import {
 import { numberClusters } from './gear-numbering';
 
 /** A briefer ratio helps to number the others, but is too rough to be stored. */
-const MIN_REPORTED_DURATION_MS = 2500;
+const MIN_REPORTED_DURATION_MS = 3000;
 
 export interface AmbiguousRatio {
   rpmPerKmh: number;

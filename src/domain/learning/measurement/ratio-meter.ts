@@ -20,7 +20,7 @@ export interface RatioCluster {
   meanAcceleration: number;
 }
 
-export interface RatioMeter {
+interface RatioMeter {
   /** No two start as the same gear, so their number is bounded. */
   readonly clusters: readonly RatioCluster[];
   /** Returns true if `clusters` changed, which happens at most once a second. */

@@ -11,7 +11,8 @@ import {
 
 /** A longer run is reported in parts, so that a gear is found while the car is still in it. */
 const MAX_RUN_DURATION_MS = 4000;
-const MAX_STANDSTILL_SPEED_KMH = 2;
+/** Pulling away from walking pace takes the same gear as from rest. */
+const MAX_STANDSTILL_SPEED_KMH = 5;
 /** An upshift from 1st happens above this speed and divides RPM by more than this factor. */
 const MIN_UPSHIFT_SPEED_KMH = 10;
 const MAX_PULL_AWAY_RPM_DROP = 1.3;
@@ -21,7 +22,7 @@ export interface EngagedRun extends RatioRun {
   isPullAway: boolean;
 }
 
-export interface RunDetector {
+interface RunDetector {
   /** Returns the run that ended before `sample`, if the clutch was up during it. */
   addSample(sample: LiveSample): EngagedRun | null;
 }

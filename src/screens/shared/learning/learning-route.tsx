@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useCallback, useState, type ComponentType, type ReactElement } from 'react';
+import { useSnapshot } from 'valtio';
 
 import { getRatioTable, type RatioTable } from '../../../domain/learning/ratio-table';
 import type { Vehicle } from '../../../domain/vehicle/vehicle';
@@ -14,6 +15,14 @@ import { Screen } from '../../../ui/layout/screen';
 import { StatusView } from '../../../ui/layout/status-view';
 import { HPattern } from '../../../ui/motifs/h-pattern';
 import { NotFoundScreen } from '../../launch/not-found-screen';
+import { useLeaveConfirmation } from '../use-leave-confirmation';
+
+const UNSAVED_CONFIRMATION = {
+  title: 'Leave without saving?',
+  message: 'What this drive has learned couldn’t be saved yet.',
+  confirmLabel: 'Leave',
+  cancelLabel: 'Stay',
+};
 
 export interface LearningDriveProps {
   title: string;
@@ -43,6 +52,7 @@ function VehicleLearning({
   const appState = useAppState();
   const [session] = useState(() => createLearningSession(appState, vehicle));
   const [storedRatios, setStoredRatios] = useState(() => getRatioTable(vehicle));
+  useLeaveConfirmation(useSnapshot(session.state).hasSaveFailed, UNSAVED_CONFIRMATION);
   useActiveEffect(useCallback(() => () => appState.audioOutput.stopSpeaking(), [appState]));
 
   if (storedRatios.includes(null)) {

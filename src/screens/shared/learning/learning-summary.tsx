@@ -1,23 +1,22 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 
-import { formatCount, formatGearName, formatInteger } from '../../../domain/format/format-number';
-import { applyLearnedValues, type LearnedValues } from '../../../domain/learning/learned-values';
+import { formatCount } from '../../../domain/format/format-number';
 import type { ChartSample } from '../../../domain/learning/just-drive/chart-samples';
+import { applyLearnedValues, type LearnedValues } from '../../../domain/learning/learned-values';
 import { getGearRatios } from '../../../domain/vehicle/vehicle';
-import { useSettings } from '../../../state/app-state-context';
 import type { LearningSession } from '../../../state/learning/learning-session';
 import { AppText } from '../../../ui/app-text';
 import { Button } from '../../../ui/controls/button';
 import { Columns } from '../../../ui/layout/columns';
-import { ListGroup } from '../../../ui/layout/list-group';
-import { ListRow } from '../../../ui/layout/list-row';
 import { Notice } from '../../../ui/layout/notice';
 import { Screen } from '../../../ui/layout/screen';
 import { useGoBack } from '../../../ui/layout/use-go-back';
-import { formatExampleSpeed, formatRatio } from './ratio-text';
+import { useIsLandscape } from '../../../ui/layout/use-is-landscape';
+import { SPACING } from '../../../ui/tokens';
+import { GearTable } from './gear-table';
 import { SummaryChart } from './summary-chart';
 
 interface LearningSummaryProps {
@@ -27,7 +26,7 @@ interface LearningSummaryProps {
   samples?: readonly ChartSample[];
   renderGearAction?: (gear: number) => ReactNode;
   secondaryAction?: ReactNode;
-  /** Shown between the chart and the table. */
+  /** Shown above the chart. */
   children?: ReactNode;
 }
 
@@ -40,9 +39,10 @@ export function LearningSummary({
   secondaryAction,
   children,
 }: LearningSummaryProps): ReactElement {
-  const { speedUnit } = useSettings();
   const { hasSaveFailed } = useSnapshot(session.state);
   const goBack = useGoBack();
+  const isLandscape = useIsLandscape();
+  const paneStyle = [styles.pane, isLandscape && styles.landscapePane];
   const vehicle = applyLearnedValues(session.vehicle, values, session.vehicle.updatedAt);
   const knownCount = getGearRatios(vehicle).length;
 
@@ -50,6 +50,7 @@ export function LearningSummary({
     <Screen
       title={title}
       backButton="close"
+      isWide={isLandscape}
       footer={
         <Columns>
           {secondaryAction}
@@ -61,40 +62,33 @@ export function LearningSummary({
         </Columns>
       }
     >
-      <View>
-        <AppText role="heading" variant="display">
-          {`${knownCount} of ${formatCount(vehicle.gearCount, 'gear')} learned`}
-        </AppText>
-        {!hasSaveFailed && (
-          <AppText variant="lead" colour="muted">
-            {describeOutcome(vehicle.name, knownCount, vehicle.gearCount)}
-          </AppText>
-        )}
+      <View style={[styles.pane, isLandscape && styles.landscapePanes]}>
+        <View style={paneStyle}>
+          <View>
+            <AppText role="heading" variant="display">
+              {`${knownCount} of ${formatCount(vehicle.gearCount, 'gear')} learned`}
+            </AppText>
+            {!hasSaveFailed && (
+              <AppText variant="lead" colour="muted">
+                {describeOutcome(vehicle.name, knownCount, vehicle.gearCount)}
+              </AppText>
+            )}
+          </View>
+          {hasSaveFailed && (
+            <Notice
+              icon={CircleAlert}
+              iconColour="red"
+              title="Not saved yet"
+              message="Check that your phone has free storage, then save again."
+            />
+          )}
+          {children}
+          <SummaryChart vehicle={vehicle} samples={samples} />
+        </View>
+        <View style={paneStyle}>
+          <GearTable vehicle={vehicle} renderGearAction={renderGearAction} />
+        </View>
       </View>
-      {hasSaveFailed && (
-        <Notice
-          icon={CircleAlert}
-          iconColour="red"
-          title="Not saved yet"
-          message="Check that your phone has free storage, then save again."
-        />
-      )}
-      <SummaryChart vehicle={vehicle} samples={samples} />
-      {children}
-      <ListGroup>
-        {vehicle.gears.map(({ gear, rpmPerKmh }) => (
-          <ListRow
-            key={gear}
-            label={`${formatGearName(gear)} gear`}
-            description={rpmPerKmh === null ? undefined : formatExampleSpeed(rpmPerKmh, speedUnit)}
-            value={rpmPerKmh === null ? 'Not learned' : formatRatio(rpmPerKmh, speedUnit)}
-            accessory={renderGearAction?.(gear)}
-          />
-        ))}
-        {vehicle.idleRpm !== null && (
-          <ListRow label="Idle" value={`${formatInteger(vehicle.idleRpm)} rpm`} />
-        )}
-      </ListGroup>
     </Screen>
   );
 }
@@ -102,5 +96,11 @@ export function LearningSummary({
 function describeOutcome(vehicleName: string, knownCount: number, gearCount: number): string {
   if (knownCount === 0) return 'Drive needs at least one gear.';
   const saved = `Saved to ${vehicleName}.`;
-  return knownCount === gearCount ? saved : `${saved} Another drive can fill in the rest.`;
+  return knownCount === gearCount ? saved : `${saved} Add the rest any time.`;
 }
+
+const styles = StyleSheet.create({
+  pane: { gap: SPACING.gap },
+  landscapePanes: { flexDirection: 'row' },
+  landscapePane: { flex: 1 },
+});

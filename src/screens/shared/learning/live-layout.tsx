@@ -10,7 +10,8 @@ import { SPACING } from '../../../ui/tokens';
 import { LiveReadouts } from './live-readouts';
 
 const MIN_DIAL_SIZE = 140;
-const MAX_DIAL_SIZE = 440;
+const MAX_DIAL_SIZE = 480;
+const DIAL_SHARE = 0.92;
 /** Room for two lines each, so that the dial stays in place when the texts change. */
 const TITLE_HEIGHT = 92;
 const CAPTION_HEIGHT = 52;
@@ -96,7 +97,12 @@ function DialArea({ renderDial }: Pick<LiveLayoutProps, 'renderDial'>): ReactEle
   return (
     <View
       onLayout={({ nativeEvent: { layout } }) =>
-        setSize(Math.max(MIN_DIAL_SIZE, Math.min(layout.width, layout.height, MAX_DIAL_SIZE)))
+        setSize(
+          Math.max(
+            MIN_DIAL_SIZE,
+            Math.min(layout.width, layout.height, MAX_DIAL_SIZE) * DIAL_SHARE,
+          ),
+        )
       }
       style={styles.dialArea}
     >

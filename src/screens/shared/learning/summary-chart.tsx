@@ -1,4 +1,4 @@
-import { max } from 'd3-array';
+import { max, min } from 'd3-array';
 import type { ReactElement } from 'react';
 
 import { SPEED_UNIT_LABELS } from '../../../domain/format/speed-unit';
@@ -7,9 +7,9 @@ import { getGearRatios, type VehicleValues } from '../../../domain/vehicle/vehic
 import { useSettings } from '../../../state/app-state-context';
 import { AppText } from '../../../ui/app-text';
 import { Card } from '../../../ui/layout/card';
+import { useIsCompact } from '../../../ui/layout/use-is-compact';
 import { RatioChart } from '../../../ui/motifs/ratio-chart';
 
-/** With samples, the axes end a little past them, but no sooner than these values. */
 const AXIS_HEADROOM = 1.1;
 const MIN_AXIS_SPEED_KMH = 80;
 const MIN_AXIS_RPM = 3000;
@@ -19,27 +19,31 @@ interface SummaryChartProps {
   samples?: readonly ChartSample[];
 }
 
-export function SummaryChart({ vehicle, samples }: SummaryChartProps): ReactElement {
+/** The axes cover the samples, and every gear's line ends at the top edge, where its label fits. */
+export function SummaryChart({ vehicle, samples = [] }: SummaryChartProps): ReactElement {
   const { speedUnit } = useSettings();
-  const axes = `Revs against speed in ${SPEED_UNIT_LABELS[speedUnit]}`;
-
-  function fitAxis(signal: keyof ChartSample, minEnd: number): number | undefined {
-    return (
-      samples && Math.max(minEnd, AXIS_HEADROOM * (max(samples, (sample) => sample[signal]) ?? 0))
-    );
-  }
+  const gearRatios = getGearRatios(vehicle);
+  const highestRpm = max(samples, ({ rpm }) => rpm * AXIS_HEADROOM) ?? vehicle.redlineRpm;
+  const maxRpm = Math.max(MIN_AXIS_RPM, highestRpm);
+  const maxSpeedKmh = Math.max(
+    MIN_AXIS_SPEED_KMH,
+    max(samples, ({ speedKmh }) => speedKmh * AXIS_HEADROOM) ?? 0,
+    maxRpm / (min(gearRatios, ({ rpmPerKmh }) => rpmPerKmh) ?? Infinity),
+  );
+  const axes = `Revs against ${SPEED_UNIT_LABELS[speedUnit]}`;
 
   return (
     <Card>
       <RatioChart
-        gearRatios={getGearRatios(vehicle)}
+        gearRatios={gearRatios}
         speedUnit={speedUnit}
         samples={samples}
-        maxRpm={fitAxis('rpm', MIN_AXIS_RPM) ?? vehicle.redlineRpm}
-        maxSpeedKmh={fitAxis('speedKmh', MIN_AXIS_SPEED_KMH)}
+        maxRpm={maxRpm}
+        maxSpeedKmh={maxSpeedKmh}
+        height={useIsCompact() ? 110 : 170}
       />
       <AppText variant="caption" colour="muted">
-        {samples ? `${axes}. The green dots are this drive.` : `${axes}.`}
+        {samples.length > 0 ? `${axes} · dots are this drive` : `${axes} in each gear`}
       </AppText>
     </Card>
   );

@@ -10,7 +10,9 @@ function createCluster(rpmPerKmh, durationMs = 20_000) {
 }
 
 test('a ratio near a stored one measures that gear', () => {
-  expect(measureGears([createCluster(32)], STORED_RATIOS)).toEqual([{ gear: 5, rpmPerKmh: 32 }]);
+  expect(measureGears([createCluster(32)], STORED_RATIOS)).toEqual([
+    { gear: 5, rpmPerKmh: 32, storedRpmPerKmh: 31 },
+  ]);
 });
 
 test('under 20 s in a gear measure nothing', () => {
@@ -23,7 +25,11 @@ test('a lone ratio halfway between two stored gears measures nothing', () => {
 
 test('with a final drive 15 % off, the drive numbers 6th although it is nearest to the stored 5th', () => {
   const clusters = [155, 91, 59, 44.9, 35.7, 29.9].map((ratio) => createCluster(ratio));
-  expect(measureGears(clusters, STORED_RATIOS)).toContainEqual({ gear: 6, rpmPerKmh: 29.9 });
+  expect(measureGears(clusters, STORED_RATIOS)).toContainEqual({
+    gear: 6,
+    rpmPerKmh: 29.9,
+    storedRpmPerKmh: 26,
+  });
 });
 
 describe('mergeMeasurements', () => {

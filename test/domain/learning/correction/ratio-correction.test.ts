@@ -1,9 +1,14 @@
 import { findCorrection } from '../../../../src/domain/learning/correction/ratio-correction';
 import { listKnownRatios } from '../../../../src/domain/learning/ratio-table';
 
-function findCorrectionFor(measuredRatios, dismissedRatios = [], storedRatios = [100, 60, 40, 30]) {
+const STORED_RATIOS = [100, 60, 40, 30];
+
+function findCorrectionFor(measuredRatios, dismissedRatios = [], storedRatios = STORED_RATIOS) {
   return findCorrection(storedRatios, {
-    measuredRatios: listKnownRatios(measuredRatios),
+    measuredRatios: listKnownRatios(measuredRatios).map((ratio) => ({
+      ...ratio,
+      storedRpmPerKmh: STORED_RATIOS[ratio.gear - 1],
+    })),
     dismissedRatios: listKnownRatios(dismissedRatios),
   });
 }
@@ -36,8 +41,8 @@ test('3 % in 1st alone is within its measurement error', () => {
   expect(findCorrectionFor([103, 60, 40])).toBeNull();
 });
 
-test('a blank gear is not corrected', () => {
-  expect(findCorrectionFor([null, 60, 45], [], [100, 60, null, 30])).toBeNull();
+test.each([null, 38])('a gear set to %s after its measurement is not corrected', (ratio) => {
+  expect(findCorrectionFor([null, 60, 45], [], [100, 60, ratio, 30])).toBeNull();
 });
 
 test('a dismissed correction is not offered again for a similar measurement', () => {
