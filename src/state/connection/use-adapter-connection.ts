@@ -8,8 +8,9 @@ export function useAdapterConnection(): void {
   const { connection } = useAppState();
   useFocusEffect(
     useCallback(() => {
+      const releasePolling = connection.requestPolling();
       void connection.connectToLastAdapter();
-      return connection.requestPolling();
+      return releasePolling;
     }, [connection]),
   );
 }
