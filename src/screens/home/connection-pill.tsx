@@ -30,10 +30,10 @@ export function ConnectionPill(): ReactElement {
       style={styles.pill}
     >
       <View style={[styles.dot, { backgroundColor: COLOURS[colour] }]} />
-      <AppText weight="medium" numberOfLines={1} style={styles.text}>
+      <AppText weight="medium" style={styles.text}>
         {text}
+        {detail !== undefined && <AppText colour="muted">{`  ${detail}`}</AppText>}
       </AppText>
-      {detail !== undefined && <AppText colour="muted">{detail}</AppText>}
     </Touchable>
   );
 }

@@ -11,7 +11,7 @@ import {
 } from '../../storage/practice-queries';
 import { createPracticeRecording, type PracticeRecording } from './practice-recording';
 
-const TREND_DRIVE_COUNT = 8;
+export const TREND_DRIVE_COUNT = 8;
 /** A little more than one screenful. */
 export const DRIVE_PAGE_SIZE = 12;
 
