@@ -40,7 +40,6 @@ export function HomeScreen(): ReactElement {
       <View style={[styles.panes, isLandscape && styles.landscapePanes]}>
         <View style={[styles.panes, isLandscape && styles.landscapePane]}>
           <ConnectionPill />
-          <RatioCorrectionCard />
           {vehicle ? (
             <ActiveVehicleCard vehicle={vehicle} trend={overview?.trend ?? []} />
           ) : (
@@ -63,6 +62,7 @@ export function HomeScreen(): ReactElement {
               style={styles.button}
             />
           </View>
+          <RatioCorrectionCard />
           <HomeMenu driveCount={overview?.driveCount ?? 0} />
         </View>
       </View>

@@ -14,7 +14,7 @@ import { useSelector } from '../../state/use-selector';
 import { Button } from '../../ui/controls/button';
 import { Notice } from '../../ui/layout/notice';
 import { SPACING } from '../../ui/tokens';
-import { formatExampleSpeed } from '../shared/learning/ratio-text';
+import { formatExampleSpeed } from '../shared/ratio-text';
 
 /** Asks for one gear's number at a time, since one answer often settles the rest. */
 export function AmbiguousGears({ justDrive }: { justDrive: JustDriveSession }): ReactElement {

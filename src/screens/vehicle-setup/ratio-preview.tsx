@@ -9,6 +9,7 @@ import { AppText } from '../../ui/app-text';
 import { Card } from '../../ui/layout/card';
 import { useIsCompact } from '../../ui/layout/use-is-compact';
 import { RatioChart } from '../../ui/motifs/ratio-chart';
+import { formatRatio } from '../shared/ratio-text';
 
 /** A round speed in each unit, at which a driver can compare the rpm with the rev counter. */
 const REFERENCE_SPEEDS: Record<SpeedUnit, number> = { kmh: 60, mph: 40 };
@@ -53,7 +54,7 @@ export function RatioPreview({ values, focusedGear }: RatioPreviewProps): ReactE
 function describeRatio(rpmPerKmh: number, speedUnit: SpeedUnit): string {
   const unit = SPEED_UNIT_LABELS[speedUnit];
   const speed = REFERENCE_SPEEDS[speedUnit];
-  const rpmPerUnit = rpmPerKmh / convertSpeed(1, speedUnit);
-  const rpm = formatInteger(roundToStep(rpmPerUnit * speed, 10));
-  return `${rpmPerUnit.toFixed(1)} rpm per ${unit} · ${rpm} rpm at ${speed} ${unit}`;
+  const speedKmh = speed / convertSpeed(1, speedUnit);
+  const rpm = formatInteger(roundToStep(rpmPerKmh * speedKmh, 10));
+  return `${formatRatio(rpmPerKmh, speedUnit)} · ${rpm} rpm at ${speed} ${unit}`;
 }

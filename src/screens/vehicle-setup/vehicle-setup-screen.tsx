@@ -1,5 +1,4 @@
-import { router, useLocalSearchParams, useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
+import { router, useLocalSearchParams } from 'expo-router';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Route from 'lucide-react-native/icons/route';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -7,7 +6,6 @@ import { FormProvider, useWatch } from 'react-hook-form';
 
 import { parseVehicleForm } from '../../domain/vehicle/form/parse-vehicle-form';
 import { SETUP_METHODS } from '../../domain/vehicle/vehicle';
-import { useAppState } from '../../state/app-state-context';
 import { Button } from '../../ui/controls/button';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
 import { Footnote } from '../../ui/layout/footnote';
@@ -16,7 +14,7 @@ import { ListRow } from '../../ui/layout/list-row';
 import { Screen } from '../../ui/layout/screen';
 import { SectionHeader } from '../../ui/layout/section-header';
 import { useGoBack } from '../../ui/layout/use-go-back';
-import { useExclusiveAction } from '../../ui/use-exclusive-action';
+import { useLeaveConfirmation } from '../shared/use-leave-confirmation';
 import { METHOD_LABELS } from '../shared/vehicle-text';
 import { DrivetrainFields } from './drivetrain-fields';
 import { EngineFields } from './engine-fields';
@@ -36,10 +34,7 @@ const DISCARD_CONFIRMATION = {
 };
 
 export function VehicleSetupScreen(): ReactElement {
-  const { systemUi } = useAppState();
-  const navigation = useNavigation();
   const goBack = useGoBack();
-  const runExclusively = useExclusiveAction();
   const { form, saveVehicle } = useVehicleForm(
     useLocalSearchParams<{ vehicleId?: string }>().vehicleId,
   );
@@ -51,12 +46,7 @@ export function VehicleSetupScreen(): ReactElement {
   const [isFinished, setIsFinished] = useState(false);
   const gridProps = { gearCount: values.gearCount, onFocusGear: setFocusedGear };
 
-  usePreventRemove(form.formState.isDirty && !isFinished, ({ data }) =>
-    runExclusively(async () => {
-      if (await systemUi.requestConfirmation(DISCARD_CONFIRMATION))
-        navigation.dispatch(data.action);
-    }),
-  );
+  useLeaveConfirmation(form.formState.isDirty && !isFinished, DISCARD_CONFIRMATION);
 
   // Leaves in an effect, once the render above has lifted the guard on unsaved edits.
   useEffect(() => {

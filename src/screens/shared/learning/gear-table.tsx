@@ -9,7 +9,7 @@ import { GearGlyph } from '../../../ui/instruments/gear-glyph';
 import { ListGroup } from '../../../ui/layout/list-group';
 import { ListRow } from '../../../ui/layout/list-row';
 import { COLOURS, SPACING } from '../../../ui/tokens';
-import { formatExampleSpeed, formatRatio } from './ratio-text';
+import { formatExampleSpeed, formatRatio } from '../ratio-text';
 
 interface GearTableProps {
   vehicle: VehicleValues;

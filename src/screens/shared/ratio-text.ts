@@ -1,6 +1,6 @@
-import { formatInteger } from '../../../domain/format/format-number';
-import { convertSpeed, formatSpeed, SPEED_UNIT_LABELS } from '../../../domain/format/speed-unit';
-import type { SpeedUnit } from '../../../domain/settings/settings';
+import { formatInteger } from '../../domain/format/format-number';
+import { convertSpeed, formatSpeed, SPEED_UNIT_LABELS } from '../../domain/format/speed-unit';
+import type { SpeedUnit } from '../../domain/settings/settings';
 
 const EXAMPLE_RPM = 2000;
 
