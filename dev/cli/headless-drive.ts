@@ -1,4 +1,4 @@
-import { snapshot, subscribe } from 'valtio/vanilla';
+import { getVersion, subscribe } from 'valtio/vanilla';
 
 import type { DriveConfig } from '../../src/domain/drive/drive-display';
 import type { Downshift } from '../../src/domain/practice/downshift';
@@ -12,7 +12,7 @@ import { createDriveSession, type DriveState } from '../../src/state/drive/drive
 const MAX_TARGET_RPM = 12_000;
 
 export interface DriveListener {
-  /** Called for each sample and each other change, with an immutable snapshot. */
+  /** Called for each sample and each other change, with a copy of the state. */
   onState?(state: DriveState, timeMs: number): void;
   onDownshift?(downshift: Downshift): void;
 }
@@ -46,16 +46,16 @@ export function createHeadlessDrive(
   listener: DriveListener,
 ): HeadlessDrive {
   const session = createDriveSession(config, (downshift) => listener.onDownshift?.(downshift));
-  let reportedState = snapshot(session.state);
+  let reportedVersion = getVersion(session.state);
   let isStopped = false;
 
   function reportState(): void {
-    reportedState = snapshot(session.state);
-    if (!isStopped) listener.onState?.(reportedState, getTimeMs());
+    reportedVersion = getVersion(session.state);
+    if (!isStopped) listener.onState?.({ ...session.state }, getTimeMs());
   }
 
   function reportChangedState(): void {
-    if (snapshot(session.state) !== reportedState) reportState();
+    if (getVersion(session.state) !== reportedVersion) reportState();
   }
 
   // The session blanks stale values on a timer of its own.

@@ -33,3 +33,9 @@ export function createJsonLinesListener(onLine: (line: string) => void): DriveLi
     },
   };
 }
+
+/** A reader such as `head` closes the pipe once it has enough lines, which is not an error. */
+export function exitOnClosedPipe(error: NodeJS.ErrnoException): void {
+  if (error.code !== 'EPIPE') throw error;
+  process.exit(0);
+}

@@ -4,7 +4,7 @@ import { Command } from 'commander';
 
 import { createAdapterConnection } from '../../src/elm327/adapter-connection';
 import { createHeadlessConfig, createHeadlessDrive } from './headless-drive';
-import { createJsonLinesListener } from './json-lines';
+import { createJsonLinesListener, exitOnClosedPipe } from './json-lines';
 import {
   createIdleOption,
   createIntegerParser,
@@ -44,6 +44,8 @@ async function runMonitor({
   drive.stop();
   connection.disconnect();
 }
+
+process.stdout.on('error', exitOnClosedPipe);
 
 void new Command('monitor')
   .description(`Poll an ELM327 emulator on ${EMULATOR_HOST}, and print what Drive displays.`)

@@ -5,7 +5,7 @@ import { MAX_GEAR_COUNT } from '../../src/domain/vehicle/vehicle';
 import { PROFILE_NAMES, type ProfileName } from '../adapter/adapter-profiles';
 import { loadRecordedDrive } from '../vehicle/recorded-drive-csv';
 import { createHeadlessConfig } from './headless-drive';
-import { createJsonLinesListener } from './json-lines';
+import { createJsonLinesListener, exitOnClosedPipe } from './json-lines';
 import {
   createIdleOption,
   createIntegerParser,
@@ -41,6 +41,8 @@ async function runReplay(path: string, options: ReplayArguments): Promise<void> 
   }
   console.log(lines.join('\n'));
 }
+
+process.stdout.on('error', exitOnClosedPipe);
 
 const program = new Command('replay')
   .description('Serve a recorded drive from the simulated adapter, and print what Drive displays.')

@@ -6,14 +6,18 @@ import { createRecordedDriveModel, type ChannelPoint, type RecordedDrive } from 
 
 const REQUIRED_COLUMNS = ['time_ms', 'rpm', 'speed_kmh'];
 const MAX_DURATION_MS = 24 * 3_600_000;
-const MISSING_VALUE_PATTERN = /^(nan|n\/a|null)?$/i;
+const MISSING_VALUE_PATTERN = /^\s*(nan|n\/a|null)?\s*$/i;
 const THOUSANDS_COMMA_PATTERN = /,(?=\d{3}\b)/g;
 
-interface DriveRow {
+interface Row {
   lineNumber: number;
-  timeMs: number;
-  /** Returns null for an empty cell or an absent column. */
-  getNumber(column: string): number | null;
+  cells: string[];
+}
+
+interface Table {
+  columns: string[];
+  delimiter: string;
+  rows: Row[];
 }
 
 /** Throws an error whose one-line message names the file and what is wrong with it. */
@@ -27,83 +31,71 @@ export function loadRecordedDrive(path: string): RecordedDrive {
 
 /** Reads `time_ms`, `rpm`, `speed_kmh` and, if present, `throttle_pct` and `reference_gear`. */
 export function parseRecordedDrive(csv: string): RecordedDrive {
-  const rows = parseRows(csv);
-  const vehicleModel = createRecordedDriveModel({
-    rpm: readRequiredChannel(rows, 'rpm'),
-    speedKmh: readRequiredChannel(rows, 'speed_kmh'),
-    throttlePct: readChannel(rows, 'throttle_pct'),
-  });
-  const startMs = rows[0]?.timeMs ?? 0;
+  const table = parseTable(csv);
+  const rpm: ChannelPoint[] = [];
+  const speedKmh: ChannelPoint[] = [];
+  const throttlePct: ChannelPoint[] = [];
+  const channelsByColumn = Object.entries({ rpm, speed_kmh: speedKmh, throttle_pct: throttlePct });
+  const labels = [];
+  let endMs = -Infinity;
 
-  let endMs = startMs;
-  for (const { lineNumber, timeMs } of rows) {
-    if (timeMs < endMs) {
-      throw new Error(`line ${lineNumber}: time_ms falls from ${endMs} to ${timeMs}`);
+  for (const row of table.rows) {
+    const timeMs = readTime(table, row, endMs);
+    for (const [column, points] of channelsByColumn) {
+      const value = readNumber(table, row, column);
+      if (value !== null) points.push({ timeMs, value });
     }
+    labels.push({ timeMs, referenceGear: readNumber(table, row, 'reference_gear') });
     endMs = timeMs;
   }
+
+  if (rpm.length === 0) throw new Error('column rpm has no values');
+  if (speedKmh.length === 0) throw new Error('column speed_kmh has no values');
+  const startMs = labels[0]?.timeMs ?? endMs;
   if (endMs - startMs > MAX_DURATION_MS) {
     throw new Error(`time_ms spans more than 24 hours: ${startMs} to ${endMs}`);
   }
-
-  const labels = rows.map(({ timeMs, getNumber }) => ({
-    timeMs,
-    referenceGear: getNumber('reference_gear'),
-  }));
+  const vehicleModel = createRecordedDriveModel({ rpm, speedKmh, throttlePct });
   return { startMs, endMs, vehicleModel, labels };
 }
 
-function parseRows(csv: string): DriveRow[] {
+function parseTable(csv: string): Table {
   const lines = csv.split(/\r\n|\r|\n/);
   // Spreadsheets and loggers may put a title above the header.
-  const headerIndex = Math.max(
+  const titleLineCount = Math.max(
     lines.findIndex((line) => /time[_ ]ms/i.test(line)),
     0,
   );
-  const { meta } = parse(lines[headerIndex] ?? '');
-  const [header = [], ...records] = parse<string[]>(lines.slice(headerIndex).join('\n'), {
-    delimiter: meta.delimiter,
-  }).data;
+  const { delimiter } = parse(lines[titleLineCount] ?? '').meta;
+  const tableText = lines.slice(titleLineCount).join('\n');
+  const [header = [], ...records] = parse<string[]>(tableText, { delimiter }).data;
 
   const columns = header.map((name) => name.trim().toLowerCase().replace(/\s+/g, '_'));
   const missingColumns = REQUIRED_COLUMNS.filter((column) => !columns.includes(column));
   if (missingColumns.length > 0) throw new Error(`missing column ${missingColumns.join(', ')}`);
 
-  return records.flatMap((cells, recordIndex) => {
+  const rows = records
+    .map((cells, index) => ({ cells, lineNumber: titleLineCount + index + 2 }))
     // A row with no digit is blank or holds the units.
-    if (!cells.some((cell) => /\d/.test(cell))) return [];
-    const lineNumber = headerIndex + recordIndex + 2;
-    const getNumber = (column: string): number | null =>
-      parseNumber(
-        cells[columns.indexOf(column)] ?? '',
-        meta.delimiter,
-        `line ${lineNumber}: ${column}`,
-      );
-    const timeMs = getNumber('time_ms');
-    if (timeMs === null) throw new Error(`line ${lineNumber}: time_ms is empty`);
-    return [{ lineNumber, timeMs, getNumber }];
-  });
+    .filter(({ cells }) => cells.some((cell) => /\d/.test(cell)));
+  return { columns, delimiter, rows };
 }
 
-/** Where the decimal mark is a comma, spreadsheets use another delimiter. */
-function parseNumber(cell: string, delimiter: string, location: string): number | null {
-  if (MISSING_VALUE_PATTERN.test(cell.trim())) return null;
+function readTime(table: Table, row: Row, previousMs: number): number {
+  const timeMs = readNumber(table, row, 'time_ms');
+  if (timeMs === null) throw new Error(`line ${row.lineNumber}: time_ms is empty`);
+  if (timeMs >= previousMs) return timeMs;
+  throw new Error(`line ${row.lineNumber}: time_ms falls from ${previousMs} to ${timeMs}`);
+}
+
+/** Returns null for a missing value or an absent column. */
+function readNumber({ columns, delimiter }: Table, row: Row, column: string): number | null {
+  const cell = row.cells[columns.indexOf(column)] ?? '';
+  if (MISSING_VALUE_PATTERN.test(cell)) return null;
+  // Where the decimal mark is a comma, spreadsheets use another delimiter.
   const value = Number(
     delimiter === ',' ? cell.replace(THOUSANDS_COMMA_PATTERN, '') : cell.replace(',', '.'),
   );
   if (Number.isFinite(value)) return value;
-  throw new Error(`${location} is not a number: ${JSON.stringify(cell)}`);
-}
-
-function readChannel(rows: readonly DriveRow[], column: string): ChannelPoint[] {
-  return rows.flatMap(({ timeMs, getNumber }) => {
-    const value = getNumber(column);
-    return value === null ? [] : [{ timeMs, value }];
-  });
-}
-
-function readRequiredChannel(rows: readonly DriveRow[], column: string): ChannelPoint[] {
-  const points = readChannel(rows, column);
-  if (points.length === 0) throw new Error(`column ${column} has no values`);
-  return points;
+  throw new Error(`line ${row.lineNumber}: ${column} is not a number: ${JSON.stringify(cell)}`);
 }

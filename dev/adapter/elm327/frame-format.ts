@@ -20,6 +20,12 @@ export function formatFrames(context: SimulatorContext, ecu: Ecu, message: strin
   return frames.map((lines) => lines.map((fields) => fields.join(separator) + separator));
 }
 
+export function countFrames(message: string): number {
+  const byteCount = message.length / 2;
+  if (byteCount <= FRAME_DATA_BYTES) return 1;
+  return 1 + Math.ceil((byteCount - FIRST_FRAME_DATA_BYTES) / FRAME_DATA_BYTES);
+}
+
 export function splitBytes(hex: string): string[] {
   return hex.match(/../g) ?? [];
 }

@@ -1,9 +1,11 @@
+import { sum } from 'd3-array';
+
 import type { VehicleSignals } from '../../vehicle/vehicle-model';
 import { ADAPTER_PROFILES } from '../adapter-profiles';
 import { AT_COMMAND_MS } from './at-commands';
 import { openBus } from './bus-initialisation';
 import { createEcuMessage, getRequestHeader, listEcus, type Ecu } from './ecus';
-import { formatFrames, splitBytes } from './frame-format';
+import { countFrames, formatFrames, splitBytes } from './frame-format';
 import {
   DEFAULT_TIMEOUT_MS,
   getVehicleBus,
@@ -21,10 +23,9 @@ const IGNITION_OFF_REFUSAL_COUNT = 3;
 const REQUEST_PATTERN = /^01((?:[\dA-F]{2}){1,6})([1-9A-F])?$/;
 const ZERO_SIGNALS: VehicleSignals = { rpm: 0, speedKmh: 0, throttlePct: 0 };
 
-interface BusFrame {
-  lines: string[];
-  /** Time since the previous frame. */
-  delayMs: number;
+interface EcuAnswer {
+  ecu: Ecu;
+  message: string;
 }
 
 /** Runs a mode 01 request such as `010C0D1`. */
@@ -82,48 +83,58 @@ function* exchangeFrames(
   pids: readonly string[],
   maxFrameCount: number,
 ): CommandSteps<string[]> {
-  // The timing depends on how many frames there are, not on the values in them.
-  const timedFrames = createFrames(context, ecus, pids, ZERO_SIGNALS).slice(0, maxFrameCount);
-  const roundTripMs = getRoundTripMs(context, timedFrames, maxFrameCount);
+  // The timing depends on the length of the answers, not on the values in them.
+  const roundTripMs = getRoundTripMs(
+    context,
+    listAnswers(context, ecus, pids, ZERO_SIGNALS),
+    maxFrameCount,
+  );
 
   yield Math.floor(roundTripMs / 2);
   const signals = context.vehicleModel(performance.now());
   yield Math.ceil(roundTripMs / 2);
 
-  const frames = signals ? createFrames(context, ecus, pids, signals).slice(0, maxFrameCount) : [];
-  return frames.length === 0 ? ['NO DATA'] : frames.flatMap(({ lines }) => lines);
+  const answers = signals ? listAnswers(context, ecus, pids, signals) : [];
+  const frames = answers.flatMap(({ ecu, message }) => formatFrames(context, ecu, message));
+  return frames.length === 0 ? ['NO DATA'] : frames.slice(0, maxFrameCount).flat();
 }
 
-function createFrames(
-  context: SimulatorContext,
+function listAnswers(
+  { settings: { faults } }: SimulatorContext,
   ecus: readonly Ecu[],
   pids: readonly string[],
   signals: VehicleSignals,
-): BusFrame[] {
-  const { faults } = context.settings;
-  const frames: BusFrame[] = [];
+): EcuAnswer[] {
+  const answers: EcuAnswer[] = [];
   for (const ecu of ecus) {
     const message = faults.ignitionOff ? '7F0122' : createEcuMessage(ecu, pids, signals, faults);
-    if (message === null) continue;
-    const firstDelayMs = frames.length === 0 ? 0 : SECOND_ECU_DELAY_MS + EXTRA_FRAME_MS;
-    formatFrames(context, ecu, message).forEach((lines, frameIndex) => {
-      frames.push({ lines, delayMs: frameIndex === 0 ? firstDelayMs : EXTRA_FRAME_MS });
-    });
+    if (message !== null) answers.push({ ecu, message });
   }
-  return frames;
+  return answers;
+}
+
+/** Returns the time from each frame's predecessor to the frame. */
+function listFrameDelaysMs(answers: readonly EcuAnswer[]): number[] {
+  const delaysMs: number[] = [];
+  for (const { message } of answers) {
+    delaysMs.push(delaysMs.length === 0 ? 0 : SECOND_ECU_DELAY_MS + EXTRA_FRAME_MS);
+    for (let index = 1; index < countFrames(message); index++) delaysMs.push(EXTRA_FRAME_MS);
+  }
+  return delaysMs;
 }
 
 function getRoundTripMs(
   { settings, chip, random }: SimulatorContext,
-  frames: readonly BusFrame[],
+  answers: readonly EcuAnswer[],
   maxFrameCount: number,
 ): number {
   const profile = ADAPTER_PROFILES[settings.profileName];
+  const frameDelaysMs = listFrameDelaysMs(answers).slice(0, maxFrameCount);
   const adaptiveTimeoutMs = settings.faults.longDefaultTimeout ? null : profile.ecuTimeoutMs;
   const roundTripMs =
     (settings.responseDelayMs ?? profile.baseLatencyMs) +
     (random() * 2 - 1) * profile.jitterMs +
-    frames.reduce((totalMs, { delayMs }) => totalMs + delayMs, 0) +
-    (frames.length === maxFrameCount ? 0 : (adaptiveTimeoutMs ?? chip.timeoutMs));
+    sum(frameDelaysMs) +
+    (frameDelaysMs.length === maxFrameCount ? 0 : (adaptiveTimeoutMs ?? chip.timeoutMs));
   return Math.max(Math.round(roundTripMs), 1);
 }
