@@ -14,7 +14,7 @@ export interface DrivetrainParameters {
   shaftDampingRatio: number;
 }
 
-export interface DriverInputs {
+interface DriverInputs {
   /** Accelerator travel, from 0 to 1. */
   pedal: number;
   /** The largest torque that the clutch transmits; 0 with its pedal down. */
@@ -25,7 +25,7 @@ export interface DriverInputs {
   decelerationKmhPerS: number;
 }
 
-export interface DrivetrainState {
+interface DrivetrainState {
   rpm: number;
   speedKmh: number;
   /** Throttle valve opening and engine load, from 0 to 1. */

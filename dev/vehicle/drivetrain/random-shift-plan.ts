@@ -1,10 +1,10 @@
+import type { DriveConfig } from '../../../src/domain/drive/drive-display';
 import type { DrivetrainParameters } from './drivetrain';
 import type { PedalPress, ShiftPlan } from './shift-simulation';
-import type { DriveConfig } from '../../../src/domain/drive/drive-display';
 
 type Range = readonly [min: number, max: number];
 
-// The ranges span what recordings of five cars show; docs/benchmarks.md lists the measurements.
+// Engine and clutch rates come from recordings of five cars; docs/benchmarks.md lists them.
 const FRICTION_PER_S: Range = [0.25, 0.5];
 const FULL_LOAD_RPM_PER_S: Range = [5000, 8000];
 const FULL_LOAD_PEDAL: Range = [0.3, 0.8];
@@ -17,12 +17,12 @@ const OPEN_THROTTLE_PCT: Range = [75, 100];
 const ROAD = {
   targetRpm: [1800, 4000],
   decelerationKmhPerS: [0, 5],
-  clutchRampRpmPerS2: [3000, 40_000],
+  clutchRampRpmPerS2: [1100, 48_000],
 } as const;
 const TRACK = {
   targetRpm: [4000, 7000],
   decelerationKmhPerS: [8, 27],
-  clutchRampRpmPerS2: [10_000, 60_000],
+  clutchRampRpmPerS2: [5500, 31_000],
 } as const;
 const BLIP_DELAY_MS: Range = [0, 300];
 const BLIP_DURATION_MS: Range = [180, 550];

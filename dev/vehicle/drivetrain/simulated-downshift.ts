@@ -1,18 +1,18 @@
 import { randomLcg } from 'd3-random';
 
-import { drawShiftPlan } from './random-shift-plan';
-import { simulateShift, type ShiftPlan, type ShiftSimulation } from './shift-simulation';
 import type { DriveConfig } from '../../../src/domain/drive/drive-display';
 import {
   classifyShift,
   type MeasuredResult,
 } from '../../../src/domain/practice/scoring/classify-shift';
+import { drawShiftPlan } from './random-shift-plan';
+import { simulateShift, type ShiftPlan, type ShiftSimulation } from './shift-simulation';
 
 const MAX_ATTEMPT_COUNT = 1000;
 const MAX_SPEED_KMH = 220;
 const MIN_INITIAL_RPM = 1200;
 
-export interface SimulatedDownshift extends ShiftSimulation {
+interface SimulatedDownshift extends ShiftSimulation {
   result: MeasuredResult;
   plan: ShiftPlan;
 }

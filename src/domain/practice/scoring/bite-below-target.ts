@@ -14,21 +14,24 @@ const FADED_BLIP_SHARE = 0.5;
 /** A fading blip keeps less than this share of its acceleration from one sample to the next. */
 const MAX_FADING_SHARE = 0.9;
 
+/** Torque that raises a falling engine first shows as a slower fall. */
+function isBeingRaised(previous: ShiftPoint, point: ShiftPoint): boolean {
+  const jerkRpmPerS2 = ((point.rpmPerS - previous.rpmPerS) / point.intervalMs) * 1000;
+  return point.rpmPerS >= MIN_RISE_RPM_PER_S || jerkRpmPerS2 >= MIN_JERK_RPM_PER_S2;
+}
+
 /** Returns the end of `approach`, from the point before the last rise of the engine. */
 function findFinalRise(approach: readonly ShiftPoint[], arrival: ShiftPoint): ShiftPoint[] {
   const lastRising = approach.findLast(({ rpmPerS }) => rpmPerS >= MIN_RISE_RPM_PER_S);
   const end =
     lastRising && lastRising.rpm - arrival.rpm <= MAX_TAIL_LOSS_RPM ? lastRising : arrival;
-  const pairIndex = pairs(approach).findLastIndex(([previous, point]) => {
-    const jerkRpmPerS2 = ((point.rpmPerS - previous.rpmPerS) / point.intervalMs) * 1000;
-    return (
-      point.t < end.t && point.rpmPerS < MIN_RISE_RPM_PER_S && jerkRpmPerS2 < MIN_JERK_RPM_PER_S2
-    );
-  });
+  const pairIndex = pairs(approach).findLastIndex(
+    ([previous, point]) => point.t < end.t && !isBeingRaised(previous, point),
+  );
   return approach.slice(pairIndex + 1);
 }
 
-/** A blip's acceleration only fades after the throttle closes. If it holds, the clutch has bitten. */
+/** After the throttle closes, acceleration only fades. If it holds, the clutch has bitten. */
 function findBiteAfterBlip(
   record: ShiftRecord,
   rise: readonly ShiftPoint[],

@@ -13,7 +13,7 @@ export interface BlipPeak {
   releaseDelayMs: number;
 }
 
-/** Names the result of a shift whose clutch bit at `errorRpm`; `blipPeak` is null without a blip. */
+/** Returns the result for a bite at `errorRpm`; `blipPeak` is null without a blip. */
 export function classifyShift(
   errorRpm: number,
   blipPeak: BlipPeak | null,

@@ -25,7 +25,7 @@ function findBite(record: ShiftRecord, previous: ShiftPoint, arrival: ShiftPoint
   return bite ?? (Math.abs(previous.slipRpm) < Math.abs(arrival.slipRpm) ? previous : arrival);
 }
 
-/** Returns true if no more than a rebound lies between `arrival` and the lock that ends the record. */
+/** Returns true if no more than a rebound lies between `arrival` and the final lock. */
 function isFinalArrival({ points }: ShiftRecord, { bite, arrival }: ClutchEngagement): boolean {
   const lockStartMs = (points.at(-1) ?? arrival).t - LOCK_DURATION_MS;
   const maxReboundRpm = BASE_REBOUND_RPM + REBOUND_SHARE_OF_ERROR * Math.abs(bite.slipRpm);
@@ -34,7 +34,7 @@ function isFinalArrival({ points }: ShiftRecord, { bite, arrival }: ClutchEngage
   );
 }
 
-/** A blip can pass through the target; engagement is the first arrival after which the engine stays. */
+/** A blip can pass through the target, so engagement is the first arrival that lasts. */
 export function findClutchEngagement(record: ShiftRecord): ClutchEngagement | null {
   for (const [previous, point] of pairs(sliceByTime(record.points, record.startMs))) {
     const hasCrossedTarget = previous.slipRpm * point.slipRpm < 0;

@@ -12,7 +12,7 @@ const MIN_SAMPLE_INTERVAL_MS = 45;
 /** Selecting 1st while rolling up to a junction is not a practice shift. */
 const LOWEST_PRACTICE_GEAR = 2;
 
-export interface DownshiftDetector {
+interface DownshiftDetector {
   /** Returns each downshift once, about half a second after its engagement. */
   addSample(
     sample: LiveSample,

@@ -1,7 +1,7 @@
-import { findLastLockedSample, findLock, isOnRatio, measureGearRatio } from './gear-lock';
 import { isRatioWithin } from '../../gear/gear-window';
 import type { LiveSample } from '../../sampling/live-sample';
 import type { GearRatio } from '../../vehicle/vehicle';
+import { findLastLockedSample, findLock, isOnRatio, measureGearRatio } from './gear-lock';
 
 /** Under hard braking, a free engine can fall in step with the target for nearly this long. */
 const LONG_LOCK_MS = 700;
@@ -53,7 +53,7 @@ export function createGearChangeTracker(gearRatios: readonly GearRatio[]): GearC
       if (!to || !isRatioWithin(sample, to.rpmPerKmh, to.windowPct)) return null;
       const lock = findLock(history, sample);
       if (!lock) return null;
-      if (!from || to.gear > from.gear) {
+      if (!from) {
         lockedGear = to;
         return null;
       }
@@ -67,6 +67,7 @@ export function createGearChangeTracker(gearRatios: readonly GearRatio[]): GearC
       if (!isEngaged) return null;
 
       lockedGear = to;
+      if (to.gear > from.gear) return null;
       const start = findLastLockedSample(history, fromRpmPerKmh);
       if (!start) return null;
       const rpmPerKmh = lock.rpm / lock.speedKmh;

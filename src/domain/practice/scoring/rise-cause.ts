@@ -13,7 +13,7 @@ function isTooEarlyForClutch({ startMs }: ShiftRecord, start: ShiftPoint): boole
   return start.t - startMs < MIN_LEVER_TIME_MS;
 }
 
-/** Recognises a blip from RPM alone: it is fast, and it comes early or carries on past the target. */
+/** Recognises a blip from RPM alone: it is fast, and comes early or runs past the target. */
 function hasBlipShape(record: ShiftRecord, start: ShiftPoint, arrival: ShiftPoint): boolean {
   const rise = sliceByTime(record.points, start.t, arrival.t);
   if (rise.every(({ rpmPerS }) => rpmPerS < MIN_BLIP_RPM_PER_S)) return false;
@@ -25,7 +25,7 @@ function hasBlipShape(record: ShiftRecord, start: ShiftPoint, arrival: ShiftPoin
   return isStillAboveTarget || (isFirstRise && isTooEarlyForClutch(record, start));
 }
 
-/** Returns true if the throttle, rather than the clutch, began the rise from `start` to `arrival`. */
+/** Returns true if the throttle, not the clutch, began the rise from `start` to `arrival`. */
 export function isStartedByThrottle(
   record: ShiftRecord,
   start: ShiftPoint,

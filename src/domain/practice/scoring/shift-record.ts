@@ -1,6 +1,6 @@
-import { isOnRatio } from './gear-lock';
 import type { LiveSample } from '../../sampling/live-sample';
 import { fitTrend } from '../../sampling/trend';
+import { isOnRatio } from './gear-lock';
 
 const SPEED_FIT_RADIUS_MS = 250;
 

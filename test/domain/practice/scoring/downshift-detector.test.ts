@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { detectDownshifts, detectInSamples, holdGear, rampRpm, SHIFTS } from './shift-segments';
 import { createDriveConfig, createSamples } from '../../../support/synthetic-drive';
+import { detectDownshifts, detectInSamples, holdGear, rampRpm, SHIFTS } from './shift-segments';
 
 const RESULTS = Object.keys(SHIFTS);
 

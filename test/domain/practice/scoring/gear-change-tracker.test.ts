@@ -1,5 +1,5 @@
-import { detectDownshifts, holdGear, rampRpm, SHIFTS } from './shift-segments';
 import { createDriveConfig } from '../../../support/synthetic-drive';
+import { detectDownshifts, holdGear, rampRpm, SHIFTS } from './shift-segments';
 
 function createScaledConfig(getScale: (gear: number) => number) {
   const gearRatios = createDriveConfig().gearRatios.map((ratio) => ({

@@ -1,5 +1,5 @@
-import { detectDownshifts, detectInSamples, SHIFTS } from './shift-segments';
 import { createSamples } from '../../../support/synthetic-drive';
+import { detectDownshifts, detectInSamples, SHIFTS } from './shift-segments';
 
 /** From 3rd to 2nd at 20 km/h per second, with a bite at 4510 rpm where 2nd needs 4910 rpm. */
 const LOW_BLIP_UNDER_BRAKING = [

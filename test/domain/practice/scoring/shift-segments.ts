@@ -23,7 +23,7 @@ export function rampRpm(
 }
 
 /** From 3rd to 2nd: a blip, a fall at 1000 rpm/s until `biteRpm`, and 100 ms of clutch slip. */
-export function createBlippedShift(peakRpm: number, biteRpm: number): DriveSegment[] {
+function createBlippedShift(peakRpm: number, biteRpm: number): DriveSegment[] {
   return [
     holdGear(3),
     rampRpm(3078, 2928, 150),
