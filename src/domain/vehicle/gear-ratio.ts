@@ -15,8 +15,9 @@ export function computeRpmPerKmh(
   const usesSecondFinalDrive =
     secondFinalDriveFromGear !== null && gear >= secondFinalDriveFromGear;
   const finalDrive = usesSecondFinalDrive ? drivetrain.secondFinalDrive : drivetrain.finalDrive;
-  if (transmissionRatio === null || finalDrive === null || tyreCircumferenceMm === null)
+  if (transmissionRatio === null || finalDrive === null || tyreCircumferenceMm === null) {
     return null;
+  }
   // 1 km/h is 1000/60 metres a minute; dividing by the circumference gives wheel turns a minute.
   return ((1000 / 60) * transmissionRatio * finalDrive) / (tyreCircumferenceMm / 1000);
 }

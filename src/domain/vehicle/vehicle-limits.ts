@@ -9,6 +9,7 @@ export const VEHICLE_LIMITS = {
   finalDrive: { min: 1.5, max: 8 },
   tyreCircumferenceMm: { min: 1200, max: 3500 },
   rpmPerKmh: { min: 8, max: 400 },
+  rpmPerMph: { min: 13, max: 640 },
   windowPct: { min: 1, max: 20 },
   idleRpm: { min: 400, max: 2500 },
   redlineRpm: { min: 3000, max: 12000 },

@@ -52,6 +52,10 @@ export interface GearRatio {
   windowPct: number;
 }
 
+export function hasGearRatio(vehicle: Vehicle): boolean {
+  return getGearRatios(vehicle).length > 0;
+}
+
 /** Returns the gears that have a ratio, in gear order. */
 export function getGearRatios(vehicle: Pick<VehicleValues, 'gears'>): GearRatio[] {
   return vehicle.gears.flatMap(({ gear, rpmPerKmh, windowPct }) =>

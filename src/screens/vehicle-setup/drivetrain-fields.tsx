@@ -10,7 +10,7 @@ import { TyreSizeField } from './tyre-size-field';
 
 export function DrivetrainFields(): ReactElement {
   const { getValues } = useFormContext<VehicleForm>();
-  const [isTyreSizeShown, setIsTyreSizeShown] = useState(false);
+  const [isTyreSizeShown, setIsTyreSizeShown] = useState(() => getValues('tyreSize') !== '');
   const [isSecondFinalDriveShown, setIsSecondFinalDriveShown] = useState(() =>
     getValues(['secondFinalDrive', 'secondFinalDriveFromGear']).some((text) => text !== ''),
   );

@@ -36,7 +36,7 @@ export function FieldRow({ fields }: { fields: readonly FormFieldProps[] }): Rea
   );
 }
 
-function FormField({ name, flex = 1, ...fieldProps }: FormFieldProps): ReactElement {
+function FormField({ name, flex = 1, onChangeText, ...fieldProps }: FormFieldProps): ReactElement {
   const { trigger } = useFormContext<VehicleForm>();
   const {
     field: { ref, value, onChange, onBlur },
@@ -46,6 +46,7 @@ function FormField({ name, flex = 1, ...fieldProps }: FormFieldProps): ReactElem
 
   function changeText(text: string): void {
     onChange(text);
+    onChangeText?.(text);
     // An edit can cause or resolve an error at another field, such as gears out of order.
     if (formState.isSubmitted) void trigger();
   }

@@ -9,7 +9,7 @@ import { FieldRow, type FormFieldProps } from './field-row';
 
 const FIELD_DESCRIPTIONS = {
   transmissionRatio: 'ratio',
-  rpmPerKmh: 'rpm per km/h',
+  learnedRatio: 'learned ratio',
   windowPct: 'window',
 };
 

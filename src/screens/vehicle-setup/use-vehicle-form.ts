@@ -3,9 +3,18 @@ import { useMemo, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { parseVehicleForm } from '../../domain/vehicle/form/parse-vehicle-form';
-import { createVehicleForm, type VehicleForm } from '../../domain/vehicle/form/vehicle-form';
-import { getGearRatios, type VehicleValues } from '../../domain/vehicle/vehicle';
-import { useAppState, useVehicles } from '../../state/app-state-context';
+import {
+  createVehicleForm,
+  formatLearnedRatio,
+  type VehicleForm,
+} from '../../domain/vehicle/form/vehicle-form';
+import {
+  getGearRatios,
+  hasGearRatio,
+  type SetupMethod,
+  type VehicleValues,
+} from '../../domain/vehicle/vehicle';
+import { useAppState, useSettings, useVehicles } from '../../state/app-state-context';
 import { showToast, trySave } from '../../ui/toast';
 import { useExclusiveAction } from '../../ui/use-exclusive-action';
 
@@ -18,6 +27,7 @@ const REPLACE_CONFIRMATION = {
 
 interface VehicleFormHandle {
   form: UseFormReturn<VehicleForm, unknown, VehicleValues>;
+  selectMethod: (method: SetupMethod) => void;
   /** Calls `onSaved` once the form is valid and stored; otherwise tells the user why it is not. */
   saveVehicle: (onSaved: (vehicleId: string) => void) => void;
 }
@@ -25,13 +35,17 @@ interface VehicleFormHandle {
 export function useVehicleForm(initialVehicleId: string | undefined): VehicleFormHandle {
   const { systemUi, vehicles: vehicleStore } = useAppState();
   const vehicles = useVehicles();
+  const { speedUnit } = useSettings();
   const runExclusively = useExclusiveAction();
   const [vehicleId, setVehicleId] = useState(initialVehicleId);
   const vehicle = vehicles.find(({ id }) => id === vehicleId);
 
   const form = useForm<VehicleForm, unknown, VehicleValues>({
     // The form follows the stored vehicle, which a learning drive changes while the form is open.
-    values: useMemo(() => createVehicleForm(vehicle, vehicles), [vehicle, vehicles]),
+    values: useMemo(
+      () => createVehicleForm(vehicle, vehicles, speedUnit),
+      [speedUnit, vehicle, vehicles],
+    ),
     mode: 'onTouched',
     resolver(texts, _context, options) {
       const { values, errors } = parseVehicleForm(texts, vehicle);
@@ -44,8 +58,18 @@ export function useVehicleForm(initialVehicleId: string | undefined): VehicleFor
     },
   });
 
+  function selectMethod(method: SetupMethod): void {
+    // The Learned table starts from the entered ratios, unless it has learned ones of its own.
+    if (method === 'learned' && vehicle?.method !== 'learned') {
+      for (const { gear, rpmPerKmh } of getGearRatios(parseVehicleForm(form.getValues()).values)) {
+        form.setValue(`gears.${gear - 1}.learnedRatio`, formatLearnedRatio(rpmPerKmh, speedUnit));
+      }
+    }
+    form.setValue('method', method, { shouldDirty: true });
+  }
+
   async function writeVehicle(values: VehicleValues, onSaved: (id: string) => void): Promise<void> {
-    const hasLearnedRatios = vehicle?.method === 'learned' && getGearRatios(vehicle).length > 0;
+    const hasLearnedRatios = vehicle?.method === 'learned' && hasGearRatio(vehicle);
     const needsConsent = hasLearnedRatios && values.method === 'entered';
     if (needsConsent && !(await systemUi.requestConfirmation(REPLACE_CONFIRMATION))) return;
     trySave(() => {
@@ -65,5 +89,5 @@ export function useVehicleForm(initialVehicleId: string | undefined): VehicleFor
     );
   }
 
-  return { form, saveVehicle };
+  return { form, selectMethod, saveVehicle };
 }

@@ -4,6 +4,7 @@ import Route from 'lucide-react-native/icons/route';
 import { useEffect, useState, type ReactElement } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 
+import { SPEED_UNIT_LABELS } from '../../domain/format/speed-unit';
 import { parseVehicleForm } from '../../domain/vehicle/form/parse-vehicle-form';
 import { SETUP_METHODS } from '../../domain/vehicle/vehicle';
 import { Button } from '../../ui/controls/button';
@@ -35,7 +36,7 @@ const DISCARD_CONFIRMATION = {
 
 export function VehicleSetupScreen(): ReactElement {
   const goBack = useGoBack();
-  const { form, saveVehicle } = useVehicleForm(
+  const { form, selectMethod, saveVehicle } = useVehicleForm(
     useLocalSearchParams<{ vehicleId?: string }>().vehicleId,
   );
   const values = useWatch({
@@ -73,7 +74,7 @@ export function VehicleSetupScreen(): ReactElement {
           label="Setup method"
           options={METHOD_OPTIONS}
           value={values.method}
-          onChange={(method) => form.setValue('method', method, { shouldDirty: true })}
+          onChange={selectMethod}
         />
         <RatioPreview values={values} focusedGear={focusedGear} />
         {values.method === 'entered' ? (
@@ -97,8 +98,10 @@ export function VehicleSetupScreen(): ReactElement {
                 onPress={() => saveAndOpen('/just-drive')}
               />
             </ListGroup>
-            <SectionHeader title="Ratios · rpm per km/h" />
-            <GearGrid field="rpmPerKmh" {...gridProps} />
+            <SectionHeader
+              title={`Ratios · rpm per ${SPEED_UNIT_LABELS[form.getValues('speedUnit')]}`}
+            />
+            <GearGrid field="learnedRatio" {...gridProps} />
           </>
         )}
         <SectionHeader title="Detection windows · ±%" />

@@ -4,7 +4,7 @@ import { createLearnedVehicle } from '../../support/vehicle-fixtures';
 
 function parseEnteredForm(transmissionRatios: string[], changes = {}) {
   const form = {
-    ...createVehicleForm(undefined, []),
+    ...createVehicleForm(undefined, [], 'kmh'),
     finalDrive: '4.3',
     tyreCircumferenceMm: '1900',
     ...changes,
@@ -41,6 +41,7 @@ test.each([
   ['finalDrive', '43', 'between 1.5 and 8'],
   ['tyreCircumferenceMm', '1.9', 'looks like metres'],
   ['tyreCircumferenceMm', '630', 'looks like the diameter'],
+  ['tyreSize', '225/45', 'like 205/45R17'],
   ['idleRpm', '80', 'between 400 and 2,500'],
   ['redlineRpm', '', 'Enter the redline'],
 ])('%s = %j gives an error at that field containing %j', (field, text, expectedText) => {
@@ -83,7 +84,7 @@ test('an unedited learned ratio keeps its precision and date', () => {
   const stored = createLearnedVehicle([135.12345]);
   stored.gears[0].learnedAt = '2027-01-01T00:00:00.000Z';
 
-  const { values } = parseVehicleForm(createVehicleForm(stored, []), stored);
+  const { values } = parseVehicleForm(createVehicleForm(stored, [], 'kmh'), stored);
 
   expect(values.gears[0]).toMatchObject({
     rpmPerKmh: 135.12345,
@@ -91,8 +92,15 @@ test('an unedited learned ratio keeps its precision and date', () => {
   });
 });
 
+test('a learned ratio typed in rpm per mph is stored in rpm per km/h', () => {
+  const form = createVehicleForm(createLearnedVehicle([null]), [], 'mph');
+  form.gears[0].learnedRatio = '82.56';
+
+  expect(parseVehicleForm(form).values.gears[0].rpmPerKmh).toBeCloseTo(51.3);
+});
+
 test('a new vehicle is prefilled with an unused name', () => {
   const existing = createLearnedVehicle(undefined, { name: 'My car' });
 
-  expect(createVehicleForm(undefined, [existing]).name).toBe('My car 2');
+  expect(createVehicleForm(undefined, [existing], 'kmh').name).toBe('My car 2');
 });

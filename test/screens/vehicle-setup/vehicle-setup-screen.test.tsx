@@ -120,3 +120,12 @@ test('with mph selected, the preview is in mph', async () => {
 
   expect(screen.getByText('3rd · 82.6 rpm per mph · 3,300 rpm at 40 mph')).toBeVisible();
 });
+
+test('switching to Learned carries the entered ratios over', async () => {
+  await renderApp({ url: getSetupUrl, vehicles: [createEnteredVehicle()] });
+  await fillField('Final drive', '3.9');
+
+  await pressButton('Learned');
+
+  expect(screen.getByLabelText('3rd gear learned ratio')).toHaveDisplayValue('46.53');
+});
