@@ -7,7 +7,7 @@ const HOLD_RPM = 2400;
 const MIN_HOLD_SPEED_KMH = 16;
 const PULL_AWAY_SPEED_KMH = 7;
 /** Each is longer than the app's countdown, which starts a moment late. */
-const STANDSTILL_MS = 6000;
+const STANDSTILL_MS = 10_000;
 const HOLD_MS = 12_000;
 
 interface LearningDriverOptions {

@@ -1,11 +1,15 @@
 import { and, count, desc, eq, getTableColumns, gt, lt, sql } from 'drizzle-orm';
 
 import type { Downshift, TracePoint } from '../domain/practice/downshift';
-import type { PracticeDrive, PracticeShift } from '../domain/practice/review/practice-drive';
+import {
+  isMeasured,
+  type PracticeDrive,
+  type PracticeShift,
+} from '../domain/practice/review/practice-drive';
 import type { AppDatabase } from './database';
 import { practiceDrives, practiceShifts } from './schema/practice-tables';
 
-export interface DrivePageQuery {
+interface DrivePageQuery {
   vehicleId: string;
   limit: number;
   /** Returns only drives older than this one. */
@@ -34,7 +38,7 @@ export function insertShift(database: AppDatabase, driveId: number, downshift: D
       .update(practiceDrives)
       .set({
         shiftCount: sql`${practiceDrives.shiftCount} + 1`,
-        measuredCount: sql`${practiceDrives.measuredCount} + ${Number(shift.result !== 'unmeasured')}`,
+        measuredCount: sql`${practiceDrives.measuredCount} + ${Number(isMeasured(shift))}`,
         matchedCount: sql`${practiceDrives.matchedCount} + ${Number(shift.result === 'matched')}`,
       })
       .where(eq(practiceDrives.id, driveId))

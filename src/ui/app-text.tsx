@@ -20,7 +20,7 @@ const VARIANT_STYLES = StyleSheet.create({
   prompt: { fontFamily: FONTS.bold, fontSize: 38, lineHeight: 46 },
   hero: { fontFamily: FONTS.semibold, fontSize: 72, lineHeight: 86 },
 });
-export type TextVariant = keyof typeof VARIANT_STYLES;
+type TextVariant = keyof typeof VARIANT_STYLES;
 
 /** The system text size scales a variant up to this size; larger variants stay as they are. */
 const MAX_SCALED_FONT_SIZE = 38;

@@ -5,8 +5,9 @@ import { createLearnedVehicle } from '../support/vehicle-fixtures';
 
 test('a double tap on Back closes one screen', async ({ preview, page }) => {
   await preview.open({ vehicles: [createLearnedVehicle()] });
-  for (const label of ['Vehicles', 'Edit MX-5 ND', 'Just drive', 'Close'])
+  for (const label of ['Vehicles', 'Edit MX-5 ND', 'Just drive', 'Close']) {
     await preview.pressButton(label);
+  }
 
   // Both taps arrive before the next render, as they do on a busy phone.
   await page.getByRole('button', { name: 'Back' }).evaluate((button: HTMLElement) => {

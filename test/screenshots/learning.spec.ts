@@ -57,6 +57,7 @@ test('learning a gear', async ({ preview }) => {
   await preview.saveScreenshot('learning-shift-up', 'small');
   await preview.pressButton('Skip gear 4');
   await preview.saveScreenshot('learning-skipped');
+  await preview.advanceTime(500);
   await preview.pressButton('Redo gear 4');
   await preview.saveScreenshot('learning-redo');
 });

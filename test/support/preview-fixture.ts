@@ -72,8 +72,9 @@ export class Preview {
   /** Changes the simulation as the dev panel does. */
   async updateSimulation(changes: SimulationChanges) {
     await this.page.evaluate((groups) => {
-      for (const [name, values] of Object.entries(groups))
+      for (const [name, values] of Object.entries(groups)) {
         Object.assign(window.simulation[name], values);
+      }
     }, changes);
   }
 

@@ -1,6 +1,6 @@
-import { createDriveConfig, createSamples, type DriveSegment } from './synthetic-drive';
 import type { DriveConfig } from '../../src/domain/drive/drive-display';
 import { createDrivePipeline } from '../../src/domain/drive/drive-pipeline';
+import { createDriveConfig, createSamples, type DriveSegment } from './synthetic-drive';
 
 function removeRepeats<Value>(values: Value[]) {
   return values.filter((value, index) => index === 0 || value !== values[index - 1]);

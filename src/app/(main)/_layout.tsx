@@ -7,6 +7,9 @@ import { useAppState, useIsUnlocked } from '../../state/app-state-context';
 /** Puts Home below any screen that a link opens. */
 export const unstable_settings = { anchor: 'index' };
 
+/** iOS takes a swipe anywhere as Back, so a hand that brushes the phone would end the drive. */
+const DRIVING_SCREEN_OPTIONS = { gestureEnabled: false };
+
 export default function MainLayout(): ReactElement {
   const { entitlement, foreground } = useAppState();
   const { isInForeground } = useSnapshot(foreground);
@@ -19,8 +22,9 @@ export default function MainLayout(): ReactElement {
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="index" />
-      {/* A hand that brushes the mounted phone must not end the drive. */}
-      <Stack.Screen name="drive" options={{ gestureEnabled: false }} />
+      <Stack.Screen name="drive" options={DRIVING_SCREEN_OPTIONS} />
+      <Stack.Screen name="learning" options={DRIVING_SCREEN_OPTIONS} />
+      <Stack.Screen name="just-drive" options={DRIVING_SCREEN_OPTIONS} />
       <Stack.Protected guard={isUnlocked}>
         <Stack.Screen name="practice" />
         <Stack.Screen name="review" />

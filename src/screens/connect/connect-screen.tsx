@@ -9,11 +9,12 @@ import { useActiveEffect } from '../../state/use-active-effect';
 import { useSelector } from '../../state/use-selector';
 import { Button } from '../../ui/controls/button';
 import { IconButton } from '../../ui/controls/icon-button';
+import { Footnote } from '../../ui/layout/footnote';
 import { Notice } from '../../ui/layout/notice';
 import { Screen } from '../../ui/layout/screen';
+import { useGoBack } from '../../ui/layout/use-go-back';
 import { ConnectingScreen } from '../shared/connecting-screen';
 import { FailureScreen } from '../shared/failure-screen';
-import { useGoBack } from '../../ui/layout/use-go-back';
 import { useShareFile } from '../shared/use-share-file';
 import { DeviceList } from './device-list';
 import { ReadyCard } from './ready-card';
@@ -23,8 +24,8 @@ export function ConnectScreen(): ReactElement {
   const [scanner] = useState(createScanner);
   const { availability } = useSnapshot(scanner.state);
   const { adapter, status } = useSnapshot(connection.state);
-  // Disconnecting would lift the speed lock.
-  const canDisconnect = !useSelector(connection.state, isSpeedLocked);
+  // Disconnecting or changing adapter would lift the speed lock, so the lock covers both.
+  const isLocked = useSelector(connection.state, isSpeedLocked);
   const goBack = useGoBack();
   const header = { title: 'Connect', headerAction: adapter && <ShareLogButton /> };
 
@@ -53,7 +54,7 @@ export function ConnectScreen(): ReactElement {
       <FailureScreen
         {...header}
         failure={failure}
-        onRetry={restartScan}
+        onRetry={() => void scanner.start()}
         onChooseAdapter={restartScan}
       />
     );
@@ -69,8 +70,9 @@ export function ConnectScreen(): ReactElement {
       />
     );
   }
-  if (status.phase === 'connecting' || status.phase === 'initialising')
+  if (status.phase === 'connecting' || status.phase === 'initialising') {
     return <ConnectingScreen {...header} />;
+  }
 
   const isReady = status.phase === 'ready';
   return (
@@ -83,14 +85,16 @@ export function ConnectScreen(): ReactElement {
           message="The adapter stopped answering. The app keeps trying for 30 seconds."
         />
       )}
-      <DeviceList
-        scanner={scanner}
-        connectedAdapter={isReady ? adapter : null}
-        onSelect={connectToAdapter}
-      />
-      {isReady && canDisconnect && (
-        <Button label="Disconnect" variant="plain" onPress={restartScan} />
+      {isLocked ? (
+        <Footnote>Stop the car to change adapter.</Footnote>
+      ) : (
+        <DeviceList
+          scanner={scanner}
+          connectedAdapter={isReady ? adapter : null}
+          onSelect={connectToAdapter}
+        />
       )}
+      {isReady && !isLocked && <Button label="Disconnect" variant="plain" onPress={restartScan} />}
     </Screen>
   );
 }

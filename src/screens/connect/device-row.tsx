@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatSignedInteger } from '../../domain/format/format-number';
 import type { NearbyDevice } from '../../state/connection/device-scanner';
-import { AppText } from '../../ui/app-text';
 import { ListRow } from '../../ui/layout/list-row';
-import { COLOURS, SPACING } from '../../ui/tokens';
+import { COLOURS } from '../../ui/tokens';
 
 /** The weakest signal that lights each of the four bars. */
 const BAR_THRESHOLDS_DBM = [-95, -82, -70, -58];
@@ -24,6 +23,7 @@ export function DeviceRow({ device, isConnected, onPress }: DeviceRowProps): Rea
       label={device.name ?? 'Unnamed device'}
       description={isConnected ? 'Connected' : 'Tap to connect'}
       descriptionColour={isConnected ? 'green' : 'muted'}
+      value={device.rssiDbm === null ? undefined : `${formatSignedInteger(device.rssiDbm)} dBm`}
       accessory={device.rssiDbm !== null && <SignalStrength rssiDbm={device.rssiDbm} />}
       onPress={onPress}
     />
@@ -33,9 +33,6 @@ export function DeviceRow({ device, isConnected, onPress }: DeviceRowProps): Rea
 function SignalStrength({ rssiDbm }: { rssiDbm: number }): ReactElement {
   return (
     <View style={styles.signal}>
-      <AppText variant="caption" colour="muted" maxFontSizeMultiplier={1.3} style={styles.value}>
-        {`${formatSignedInteger(rssiDbm)} dBm`}
-      </AppText>
       {BAR_THRESHOLDS_DBM.map((thresholdDbm, index) => (
         <View
           key={thresholdDbm}
@@ -54,6 +51,5 @@ function SignalStrength({ rssiDbm }: { rssiDbm: number }): ReactElement {
 
 const styles = StyleSheet.create({
   signal: { flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
-  value: { marginRight: SPACING.tight },
   bar: { width: 4, marginBottom: 2, borderRadius: 1 },
 });

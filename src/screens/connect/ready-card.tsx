@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { AdapterLink } from '../../state/connection/connection-state';
+import type { LinkMetrics } from '../../state/connection/connection-state';
 import { AppText } from '../../ui/app-text';
 import { Icon } from '../../ui/icon';
 import { Card } from '../../ui/layout/card';
@@ -20,7 +20,7 @@ const COARSE_REV_MATCH_RATE_HZ = 6;
 
 interface ReadyCardProps {
   adapterName: string | null;
-  link: AdapterLink;
+  link: LinkMetrics;
 }
 
 export function ReadyCard({ adapterName, link }: ReadyCardProps): ReactElement {
@@ -65,8 +65,9 @@ export function ReadyCard({ adapterName, link }: ReadyCardProps): ReactElement {
 
 function describeRate(readingsPerSecond: number): string {
   if (readingsPerSecond >= REV_MATCH_RATE_HZ) return 'Fast enough for rev-matching.';
-  if (readingsPerSecond >= COARSE_REV_MATCH_RATE_HZ)
+  if (readingsPerSecond >= COARSE_REV_MATCH_RATE_HZ) {
     return 'Usable for rev-matching, but it will miss quick blips.';
+  }
   return 'Fine for showing the gear, but too slow for rev-matching.';
 }
 

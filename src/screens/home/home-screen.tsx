@@ -3,7 +3,7 @@ import Play from 'lucide-react-native/icons/play';
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getGearRatios } from '../../domain/vehicle/vehicle';
+import { hasGearRatio } from '../../domain/vehicle/vehicle';
 import {
   useActiveVehicle,
   useAppState,
@@ -33,7 +33,7 @@ export function HomeScreen(): ReactElement {
       [isUnlocked, practice, vehicle],
     ),
   );
-  const canDrive = vehicle !== undefined && getGearRatios(vehicle).length > 0;
+  const canDrive = vehicle !== undefined && hasGearRatio(vehicle);
 
   return (
     <Screen isWide={isLandscape}>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useSnapshot } from 'valtio';
 
 import { describeNotice, describeStep } from '../../domain/learning/guided/guided-prompts';
@@ -12,6 +12,8 @@ import { useIsCompact } from '../../ui/layout/use-is-compact';
 import { HPattern, type GearMark } from '../../ui/motifs/h-pattern';
 import { LiveScreen } from '../shared/learning/live-screen';
 import { CountdownDial } from './countdown-dial';
+
+const DOUBLE_TAP_MS = 400;
 
 interface GuidedStepScreenProps {
   title: string;
@@ -53,19 +55,28 @@ function GearActions({
   currentGear: number | null;
 }): ReactElement {
   const previousGear = (currentGear ?? 1) - 1;
+  const lastPressMs = useRef(-Infinity);
+
+  /** Each press relabels the buttons, so the second half of a double tap would hit another gear. */
+  function runUnlessRepeated(action: () => void): void {
+    if (performance.now() - lastPressMs.current < DOUBLE_TAP_MS) return;
+    lastPressMs.current = performance.now();
+    action();
+  }
+
   return (
     <Columns>
       <Button
         label={previousGear > 0 ? `Redo gear ${previousGear}` : 'Redo'}
         variant="secondary"
         isDisabled={previousGear === 0}
-        onPress={() => guided.redoGear(previousGear)}
+        onPress={() => runUnlessRepeated(() => guided.redoGear(previousGear))}
       />
       <Button
         label={currentGear === null ? 'Skip' : `Skip gear ${currentGear}`}
         variant="secondary"
         isDisabled={currentGear === null}
-        onPress={guided.skipGear}
+        onPress={() => runUnlessRepeated(guided.skipGear)}
       />
     </Columns>
   );

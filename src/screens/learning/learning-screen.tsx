@@ -18,8 +18,9 @@ function GuidedDrive({ title, session, storedRatios }: LearningDriveProps): Reac
   const [guided] = useState(() => createGuidedSession(session, storedRatios, speedUnit));
   const { step, ratios, idleRpm } = useSnapshot(guided.state);
 
-  if (step.kind !== 'summary')
+  if (step.kind !== 'summary') {
     return <GuidedStepScreen title={title} session={session} guided={guided} />;
+  }
   return (
     <LearningSummary
       title={title}

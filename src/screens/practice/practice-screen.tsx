@@ -19,13 +19,14 @@ import { TrendCard } from './trend-card';
 
 export function PracticeScreen(): ReactElement {
   const vehicle = useActiveVehicle();
-  if (!vehicle)
+  if (!vehicle) {
     return (
       <NoVehicleScreen
         title="Practice"
         message="Practice shows the drives of the active vehicle."
       />
     );
+  }
   return <DriveList vehicle={vehicle} />;
 }
 

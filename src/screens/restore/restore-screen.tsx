@@ -41,8 +41,9 @@ export function RestoreScreen(): ReactElement {
   const submitCode = handleSubmit(async ({ code }) => {
     Keyboard.dismiss();
     await entitlement.restore(normaliseRestoreCode(code));
-    if (entitlement.state.result === 'not-found')
+    if (entitlement.state.result === 'not-found') {
       setError('code', { message: UNKNOWN_CODE_MESSAGE });
+    }
   });
 
   if (isUnlocked) return <UnlockedScreen title={TITLE} />;

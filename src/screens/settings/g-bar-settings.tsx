@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
-import { checkPeakHold, PEAK_HOLD_LIMITS_S } from '../../domain/settings/settings-limits';
+import { findPeakHoldError, PEAK_HOLD_LIMITS_S } from '../../domain/settings/settings-limits';
 import { useAppState } from '../../state/app-state-context';
 import { useMotionAvailability } from '../../state/use-motion-availability';
 import { Button } from '../../ui/controls/button';
@@ -42,7 +42,7 @@ export function GBarSettings(): ReactElement {
           setting="peakHoldS"
           step={PEAK_HOLD_LIMITS_S.step}
           formatValue={(seconds) => `${seconds.toFixed(1)} s`}
-          checkValue={checkPeakHold}
+          findError={findPeakHoldError}
         />
       </ListGroup>
     </>

@@ -5,7 +5,11 @@ import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 import { formatInteger } from '../../domain/format/format-number';
 import { parseRpm } from '../../domain/input/parse-number';
 import type { LedRange } from '../../domain/led-bar/led-level';
-import { checkLedRange, fitLedRange, LED_STEP_RPM } from '../../domain/settings/settings-limits';
+import {
+  findLedRangeError,
+  fitLedRange,
+  LED_STEP_RPM,
+} from '../../domain/settings/settings-limits';
 import { useActiveVehicle, useSettings } from '../../state/app-state-context';
 import { MAX_FONT_SCALE } from '../../ui/app-text';
 import { TEXT_INPUT_DEFAULTS } from '../../ui/controls/text-field';
@@ -53,7 +57,7 @@ export function LedSettings(): ReactElement {
     }
     const range = { ledStartRpm, ledFullRpm };
     range[field] += changeRpm;
-    const reason = checkLedRange(range);
+    const reason = findLedRangeError(range);
     if (reason === null) saveRange(range);
     else setError({ field, message: `Not saved. ${reason}` });
   }

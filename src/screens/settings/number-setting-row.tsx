@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { useSettings } from '../../state/app-state-context';
 import { AppText } from '../../ui/app-text';
@@ -11,7 +12,7 @@ interface NumberSettingRowProps {
   step: number;
   formatValue: (value: number) => string;
   /** Returns the reason why a value is refused, or null. */
-  checkValue: (value: number) => string | null;
+  findError: (value: number) => string | null;
 }
 
 export function NumberSettingRow({
@@ -19,7 +20,7 @@ export function NumberSettingRow({
   setting,
   step,
   formatValue,
-  checkValue,
+  findError,
 }: NumberSettingRowProps): ReactElement {
   const value = useSettings()[setting];
   const updateSettings = useUpdateSettings();
@@ -27,16 +28,16 @@ export function NumberSettingRow({
 
   function stepValue(direction: number): void {
     const nextValue = value + direction * step;
-    const nextError = checkValue(nextValue);
+    const nextError = findError(nextValue);
     setError(nextError);
-    if (nextError === null) updateSettings({ [setting]: nextValue });
+    if (nextError === null && updateSettings({ [setting]: nextValue })) {
+      AccessibilityInfo.announceForAccessibility(formatValue(nextValue));
+    }
   }
 
   return (
     <StepperRow label={label} onStep={stepValue} error={error}>
-      <AppText variant="heading" aria-live="polite">
-        {formatValue(value)}
-      </AppText>
+      <AppText variant="heading">{formatValue(value)}</AppText>
     </StepperRow>
   );
 }

@@ -10,9 +10,9 @@ import { SectionHeader } from '../../ui/layout/section-header';
 import { RestoreCodeCard } from '../shared/purchase/restore-code-card';
 
 const PRIVACY_TEXT =
-  'Your vehicles, settings and drives stay on this phone. Our server records a purchase without ' +
-  'your name, email or IP address. Stripe takes the payment, so it knows who paid, and its ' +
-  'receipt carries your restore code.';
+  'Your vehicles, settings and drives stay on this phone and in its own backups. Our server ' +
+  'records a purchase without your name, email or IP address. Stripe takes the payment, so it ' +
+  'knows who paid, and its receipt carries your restore code.';
 
 export function PurchaseSettings(): ReactElement {
   return (

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { isRevMatched } from '../../domain/rev-match/marker';
-import { checkTolerance, TOLERANCE_LIMITS_RPM } from '../../domain/settings/settings-limits';
+import { findToleranceError, TOLERANCE_LIMITS_RPM } from '../../domain/settings/settings-limits';
 import { useAppState, useSettings } from '../../state/app-state-context';
 import { AppText } from '../../ui/app-text';
 import { Touchable } from '../../ui/controls/touchable';
@@ -42,7 +42,7 @@ export function RevMatchSettings(): ReactElement {
             setting="toleranceRpm"
             step={TOLERANCE_LIMITS_RPM.step}
             formatValue={(rpm) => `±${rpm}`}
-            checkValue={checkTolerance}
+            findError={findToleranceError}
           />
           <View aria-hidden style={!revMatchEnabled && styles.dimmed}>
             <RevMatchBar

@@ -9,6 +9,7 @@ import { SPEED_UNIT_LABELS } from '../../domain/format/speed-unit';
 import { SPEED_UNITS } from '../../domain/settings/settings';
 import { useAppState, useIsUnlocked, useSettings } from '../../state/app-state-context';
 import { isSpeedLocked } from '../../state/connection/connection-state';
+import { useActiveEffect } from '../../state/use-active-effect';
 import { useSelector } from '../../state/use-selector';
 import { Button } from '../../ui/controls/button';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
@@ -29,10 +30,13 @@ const UNIT_OPTIONS = SPEED_UNITS.map((value) => ({ value, label: SPEED_UNIT_LABE
 
 export function SettingsScreen(): ReactElement {
   const { speedUnit, lastAdapterName } = useSettings();
+  const { connection } = useAppState();
   const isUnlocked = useIsUnlocked();
   const updateSettings = useUpdateSettings();
   // The lock is on the screen itself, so no route to it can bypass the lock.
-  const isLocked = useSelector(useAppState().connection.state, isSpeedLocked);
+  const isLocked = useSelector(connection.state, isSpeedLocked);
+  // Polling continues, so that driving off with Settings open locks them.
+  useActiveEffect(connection.requestPolling);
 
   if (isLocked) {
     return (

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useAppState } from '../../state/app-state-context';
+import { isSpeedLocked } from '../../state/connection/connection-state';
+import { useSelector } from '../../state/use-selector';
 import { Button } from '../../ui/controls/button';
 import { Screen } from '../../ui/layout/screen';
 import type { ScreenHeaderProps } from '../../ui/layout/screen-header';
@@ -8,10 +10,14 @@ import { ConnectionProgress } from './connection-progress';
 
 export function ConnectingScreen(headerProps: ScreenHeaderProps): ReactElement {
   const { connection } = useAppState();
+  // Cancelling would lift the speed lock.
+  const canCancel = !useSelector(connection.state, isSpeedLocked);
   return (
     <Screen
       {...headerProps}
-      footer={<Button label="Cancel" variant="secondary" onPress={connection.disconnect} />}
+      footer={
+        canCancel && <Button label="Cancel" variant="secondary" onPress={connection.disconnect} />
+      }
     >
       <ConnectionProgress />
     </Screen>

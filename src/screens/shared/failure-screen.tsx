@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
 
 import { useAppState } from '../../state/app-state-context';
-import type { AdapterFailure } from '../../state/connection/connection-state';
+import type { ConnectionFailure } from '../../state/connection/connection-state';
 import { useBluetoothPowerOn } from '../../state/connection/use-bluetooth-power-on';
 import { Button } from '../../ui/controls/button';
 import { Columns } from '../../ui/layout/columns';
@@ -13,7 +13,7 @@ import { useIsLandscape } from '../../ui/layout/use-is-landscape';
 import { describeFailure } from './failure-text';
 
 interface FailureScreenProps extends ScreenHeaderProps {
-  failure: AdapterFailure;
+  failure: ConnectionFailure;
   onRetry: () => void;
   onChooseAdapter: () => void;
 }

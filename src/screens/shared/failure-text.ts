@@ -5,7 +5,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Unplug from 'lucide-react-native/icons/unplug';
 
-import type { AdapterFailure } from '../../state/connection/connection-state';
+import type { ConnectionFailure } from '../../state/connection/connection-state';
 import type { SystemSettingsPage } from '../../state/platform/system-ui';
 
 interface FailureText {
@@ -71,7 +71,7 @@ const ADAPTER_TEXTS = {
 
 const VALUE_NAMES = { rpm: 'engine RPM', speed: 'road speed', throttle: 'throttle position' };
 
-export function describeFailure(failure: AdapterFailure): FailureText {
+export function describeFailure(failure: ConnectionFailure): FailureText {
   if (failure.kind === 'bluetooth-unavailable') return BLUETOOTH_TEXTS[failure.availability];
   if (failure.kind !== 'unsupported-pid') return ADAPTER_TEXTS[failure.kind];
   return {

@@ -16,8 +16,8 @@ export interface ConnectionState {
   lastSample: LiveSample | null;
 }
 
-export type AdapterFailure = Extract<ConnectionStatus, { phase: 'failed' }>['failure'];
-export type AdapterLink = Extract<ConnectionStatus, { phase: 'ready' }>['link'];
+// Screens may not import `elm327`, so they take these types from here.
+export type { ConnectionFailure, LinkMetrics } from '../../elm327/connection-status';
 
 /** Settings cannot be opened while this is true. */
 export function isSpeedLocked({ lastSample }: ConnectionState): boolean {

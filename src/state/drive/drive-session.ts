@@ -34,7 +34,7 @@ const EMPTY_LIVE_VALUES: LiveValues = {
   latencyMs: null,
 };
 
-export interface DriveSession {
+interface DriveSession {
   state: DriveState;
   addSample(sample: LiveSample): void;
   setConnection(connection: DriveState['connection']): void;

@@ -12,7 +12,7 @@ const TRACK_HEIGHT = 40;
 const MARKER_WIDTH = 26;
 const TICK_POSITIONS_PCT = [10, 18, 26, 34, 66, 74, 82, 90];
 
-export type MarkerStatus = 'low' | 'matched' | 'high';
+type MarkerStatus = 'low' | 'matched' | 'high';
 
 const STATUS_LABELS: Record<MarkerStatus, string> = {
   low: 'Revs too low',

@@ -59,7 +59,7 @@ export function ListRow({
   return (
     <Touchable
       label={label}
-      aria-valuetext={value ?? description}
+      aria-valuetext={[description, value].filter(Boolean).join(', ')}
       aria-expanded={isExpanded}
       onPress={onPress}
       style={styles.row}

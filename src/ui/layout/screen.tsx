@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLOURS, SIZES, SPACING } from '../tokens';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
+import { useIsLandscape } from './use-is-landscape';
 
 /** Room below the caret for the rest of its field and a line of error text. */
 const FOCUSED_FIELD_MARGIN = 56;
@@ -32,6 +33,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomPadding = Math.max(insets.bottom, SPACING.gap);
+  // In landscape, the keyboard leaves room for just the header, one field and the footer.
+  const fieldMargin = useIsLandscape() ? SPACING.tight : FOCUSED_FIELD_MARGIN;
   const column = isWide ? null : styles.column;
   const contentStyle = [
     styles.content,
@@ -53,7 +56,7 @@ export function Screen({
       )}
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+          bottomOffset={footerHeight + fieldMargin}
           keyboardShouldPersistTaps="handled"
           indicatorStyle="white"
           alwaysBounceVertical={false}

@@ -1,7 +1,7 @@
 import {
-  checkLedRange,
-  checkPeakHold,
-  checkTolerance,
+  findLedRangeError,
+  findPeakHoldError,
+  findToleranceError,
 } from '../../../src/domain/settings/settings-limits';
 
 test.each([
@@ -11,7 +11,7 @@ test.each([
   [3000, 12001, 'Full scale can be at most 12,000 rpm.'],
   [5000, 5999, 'Full scale must be at least 1,000 rpm above the start.'],
 ])('an LED range from %i to %i gives %j', (ledStartRpm, ledFullRpm, expectedReason) => {
-  expect(checkLedRange({ ledStartRpm, ledFullRpm })).toBe(expectedReason);
+  expect(findLedRangeError({ ledStartRpm, ledFullRpm })).toBe(expectedReason);
 });
 
 test.each([
@@ -20,7 +20,7 @@ test.each([
   [800, true],
   [850, false],
 ])('a tolerance of %i rpm is valid: %s', (toleranceRpm, isValid) => {
-  expect(checkTolerance(toleranceRpm) === null).toBe(isValid);
+  expect(findToleranceError(toleranceRpm) === null).toBe(isValid);
 });
 
 test.each([
@@ -29,5 +29,5 @@ test.each([
   [5, true],
   [5.5, false],
 ])('a peak hold of %d s is valid: %s', (peakHoldS, isValid) => {
-  expect(checkPeakHold(peakHoldS) === null).toBe(isValid);
+  expect(findPeakHoldError(peakHoldS) === null).toBe(isValid);
 });

@@ -65,8 +65,9 @@ export function installFakeRadio() {
     const error = createNativeError(errorCode);
     monitors.delete(id);
     if (isAndroid) return monitor?.reject(error);
-    if (errorCode !== OPERATION_CANCELLED)
+    if (errorCode !== OPERATION_CANCELLED) {
       DeviceEventEmitter.emit('ReadEvent', [error.message, null, id]);
+    }
     monitor?.resolve();
   }
 

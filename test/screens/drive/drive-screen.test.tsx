@@ -81,6 +81,38 @@ describe('overlay and speed lock', () => {
     expect(screen.getByText('Stop the car to open Settings')).toBeVisible();
   });
 
+  test('driving off with Settings open locks them', async () => {
+    const { simulation } = await openDrive(PARKED);
+    await exitDrive();
+    await pressButton('Settings');
+
+    simulation.car.behaviour = 'fixed';
+    await advanceTime(500);
+
+    expect(screen.getByText('Stop the car to open Settings')).toBeVisible();
+  });
+
+  test('Connect offers no way to drop the connection while moving', async () => {
+    await openDrive();
+    await exitDrive();
+
+    await pressButton('Adapter connection');
+    await advanceTime(2000);
+
+    expect(screen.queryByRole('button', { name: /Disconnect|IOS-Vlink/ })).toBeNull();
+  });
+
+  test('a purchase started from Drive’s Settings completes', async () => {
+    await openDrive(PARKED);
+    for (const label of ['Show controls', 'Settings', 'See the upgrade']) await pressButton(label);
+    await advanceTime(1000);
+
+    await pressButton(/^Buy/);
+    await advanceTime(1000);
+
+    expect(screen.getByText('Purchase complete')).toBeVisible();
+  });
+
   test('the demo car’s speed does not lock Settings', async () => {
     await renderApp({ url: '/demo' });
     await advanceTime(6000);

@@ -1,6 +1,6 @@
 import { greatest, groups, median } from 'd3-array';
 
-import type { PracticeShift } from './practice-drive';
+import { isMeasured, type PracticeShift } from './practice-drive';
 
 const FAULTS = ['too-low', 'too-high', 'late', 'no-blip'] as const;
 
@@ -23,7 +23,7 @@ export interface Advice {
 
 /** Returns the drive's most frequent habit, or null if the shifts show none. */
 export function selectAdvice(shifts: readonly PracticeShift[]): Advice | null {
-  const measuredShifts = shifts.filter(({ result }) => result !== 'unmeasured');
+  const measuredShifts = shifts.filter(isMeasured);
   const habits = FAULTS.flatMap((fault) => findHabit(measuredShifts, fault) ?? []);
   return greatest(habits, (habit) => habit.faultCount) ?? null;
 }

@@ -1,6 +1,6 @@
 import { flatGroup } from 'd3-array';
 
-import type { PracticeShift, ShiftCounts } from './practice-drive';
+import { isMeasured, type PracticeShift, type ShiftCounts } from './practice-drive';
 
 export interface GearPairSummary extends ShiftCounts {
   fromGear: number;
@@ -17,7 +17,7 @@ export function summariseGearPairs(shifts: readonly PracticeShift[]): GearPairSu
     .map(([fromGear, toGear, pairShifts]) => ({
       fromGear,
       toGear,
-      measuredCount: pairShifts.filter(({ result }) => result !== 'unmeasured').length,
+      measuredCount: pairShifts.filter(isMeasured).length,
       matchedCount: pairShifts.filter(({ result }) => result === 'matched').length,
     }))
     .sort((first, second) => second.fromGear - first.fromGear || second.toGear - first.toGear);

@@ -1,7 +1,6 @@
 import type { Downshift } from '../downshift';
 
 export interface ShiftCounts {
-  /** Shifts with any result but `unmeasured`. */
   measuredCount: number;
   matchedCount: number;
 }
@@ -17,6 +16,10 @@ export interface PracticeDrive extends ShiftCounts {
 export interface PracticeShift extends Omit<Downshift, 'timeMs' | 'trace'> {
   id: number;
   recordedAt: string;
+}
+
+export function isMeasured({ result }: Pick<Downshift, 'result'>): boolean {
+  return result !== 'unmeasured';
 }
 
 /** Returns the share of measured shifts that matched, or null if none was measured. */

@@ -1,18 +1,16 @@
 import Unplug from 'lucide-react-native/icons/unplug';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useSnapshot } from 'valtio';
 
 import { useAppState } from '../../../state/app-state-context';
-import { useAdapterConnection } from '../../../state/connection/use-adapter-connection';
 import { useActiveEffect } from '../../../state/use-active-effect';
 import { IconButton } from '../../../ui/controls/icon-button';
 import { Icon } from '../../../ui/icon';
 import { Screen } from '../../../ui/layout/screen';
 import { useIsLandscape } from '../../../ui/layout/use-is-landscape';
-import { ConnectionScreen } from '../connection-screen';
-import { KeepAwake } from '../keep-awake';
+import { ConnectionGate } from '../connection-gate';
 import { LiveLayout, type LiveLayoutProps } from './live-layout';
 import { ProgressRing } from './progress-ring';
 
@@ -27,51 +25,44 @@ interface LiveScreenProps extends LiveLayoutProps {
 
 /** A learning drive under way. It connects by itself and shows its content once connected. */
 export function LiveScreen({ title, start, footer, ...layout }: LiveScreenProps): ReactElement {
-  const { connection, entitlement } = useAppState();
-  const { status } = useSnapshot(connection.state);
+  const { status } = useSnapshot(useAppState().connection.state);
   const { isMuted, hasSaveFailed } = useSnapshot(layout.session.state);
   const isLandscape = useIsLandscape();
-  useAdapterConnection();
   useActiveEffect(start);
-  useEffect(() => entitlement.deferUpdates(), [entitlement]);
 
-  if (status.phase !== 'ready' && status.phase !== 'reconnecting') {
-    return (
-      <>
-        {status.phase !== 'failed' && <KeepAwake />}
-        <ConnectionScreen title={title} backButton="close" />
-      </>
-    );
-  }
   return (
-    <Screen
-      title={title}
-      backButton="close"
-      isWide={isLandscape}
-      headerAction={
-        <IconButton
-          label={isMuted ? 'Unmute prompts' : 'Mute prompts'}
-          icon={isMuted ? VolumeX : Volume2}
-          onPress={layout.session.toggleMute}
-        />
-      }
-      footer={footer}
-    >
-      <KeepAwake />
-      {status.phase === 'ready' ? (
-        <LiveLayout {...layout} warning={layout.warning ?? (hasSaveFailed ? SAVE_WARNING : null)} />
-      ) : (
-        <LiveLayout
-          {...layout}
-          prompt={{ title: 'Connection lost', detail: '' }}
-          warning={{ title: 'Reconnecting…', detail: 'The gears you have finished are kept.' }}
-          renderDial={(size) => (
-            <ProgressRing size={size} progress={0}>
-              <Icon source={Unplug} size={size / 3} colour="amber" />
-            </ProgressRing>
-          )}
-        />
-      )}
-    </Screen>
+    <ConnectionGate title={title}>
+      <Screen
+        title={title}
+        backButton="close"
+        isWide={isLandscape}
+        headerAction={
+          <IconButton
+            label={isMuted ? 'Unmute prompts' : 'Mute prompts'}
+            icon={isMuted ? VolumeX : Volume2}
+            onPress={layout.session.toggleMute}
+          />
+        }
+        footer={footer}
+      >
+        {status.phase === 'ready' ? (
+          <LiveLayout
+            {...layout}
+            warning={layout.warning ?? (hasSaveFailed ? SAVE_WARNING : null)}
+          />
+        ) : (
+          <LiveLayout
+            {...layout}
+            prompt={{ title: 'Connection lost', detail: '' }}
+            warning={{ title: 'Reconnecting…', detail: 'The gears you have finished are kept.' }}
+            renderDial={(size) => (
+              <ProgressRing size={size} progress={0}>
+                <Icon source={Unplug} size={size / 3} colour="amber" />
+              </ProgressRing>
+            )}
+          />
+        )}
+      </Screen>
+    </ConnectionGate>
   );
 }

@@ -9,25 +9,24 @@ import { AppText } from '../../../ui/app-text';
 import { IconButton } from '../../../ui/controls/icon-button';
 import { Card } from '../../../ui/layout/card';
 import { useIsCompact } from '../../../ui/layout/use-is-compact';
-import { showToast } from '../../../ui/toast';
 import { SPACING } from '../../../ui/tokens';
+import { useShareFile } from '../use-share-file';
 
 /** Renders nothing unless a purchase is pending or paid. */
 export function RestoreCodeCard(): ReactElement | null {
-  const { entitlement, systemUi } = useAppState();
+  const { entitlement } = useAppState();
   const { restoreCode } = useSnapshot(entitlement.state);
+  const shareFile = useShareFile();
   const isCompact = useIsCompact();
   if (!restoreCode) return null;
   const formattedCode = formatRestoreCode(restoreCode);
 
   function shareCode(): void {
-    systemUi
-      .shareFile({
-        fileName: 'restore-code.txt',
-        mimeType: 'text/plain',
-        content: `OBD Gear Indicator restore code: ${formattedCode}\n`,
-      })
-      .catch(() => showToast('error', 'Couldn’t share the code. Press and hold it to copy it.'));
+    shareFile({
+      fileName: 'restore-code.txt',
+      mimeType: 'text/plain',
+      content: `OBD Gear Indicator restore code: ${formattedCode}\n`,
+    });
   }
 
   return (

@@ -16,5 +16,9 @@ export function useResultLifecycle(): void {
       if (result) AccessibilityInfo.announceForAccessibility(RESULT_TEXTS[result].title);
     }, [result]),
   );
-  useEffect(() => entitlement.clearResult, [entitlement]);
+  useEffect(() => {
+    // A result can also arrive after its screen has closed.
+    entitlement.clearResult();
+    return entitlement.clearResult;
+  }, [entitlement]);
 }
