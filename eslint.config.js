@@ -41,6 +41,7 @@ module.exports = defineConfig([
     settings: { 'import/resolver': { typescript: true } },
     rules: {
       'import/no-restricted-paths': ['error', { zones: importZones }],
+      curly: ['error', 'multi-line'],
       'import/order': [
         'error',
         {

@@ -27,8 +27,9 @@ function checkBundle(platform: 'ios' | 'android'): string[] {
     .map((source) => `forbidden source=${source}`);
   // Guards the pattern above, which relies on paths relative to the project root.
   if (!sources.includes('/index.ts')) problems.push('the source map lacks source=/index.ts');
-  if (sizeBytes > MAX_BUNDLE_BYTES)
+  if (sizeBytes > MAX_BUNDLE_BYTES) {
     problems.push(`sizeBytes=${sizeBytes}, maxBytes=${MAX_BUNDLE_BYTES}`);
+  }
   return problems.map((problem) => `Invalid ${platform} bundle: ${problem}`);
 }
 

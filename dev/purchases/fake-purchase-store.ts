@@ -53,8 +53,9 @@ export function createFakePurchaseStore(settings: PurchaseSettings): PurchaseSto
     purchase(restoreCode, onOutcome) {
       waitForScriptedStatus().then(
         (scriptedStatus) => {
-          if (statusByCode.get(restoreCode) !== 'paid')
+          if (statusByCode.get(restoreCode) !== 'paid') {
             statusByCode.set(restoreCode, scriptedStatus);
+          }
           onOutcome(getCheckoutOutcome(getRecord(restoreCode)));
         },
         () => onOutcome({ type: 'error', code: 'store-unavailable' }),

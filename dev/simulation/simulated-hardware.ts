@@ -24,8 +24,9 @@ export function createSimulatedHardware(
     ),
     database: {
       async open() {
-        if (settings.database.failsToOpen)
+        if (settings.database.failsToOpen) {
           throw new Error('Simulated database failure: failsToOpen=true');
+        }
         database = await driver.open();
         return database;
       },

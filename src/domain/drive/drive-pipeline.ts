@@ -1,4 +1,3 @@
-import type { DriveConfig, DriveDisplay } from './drive-display';
 import { createGearEstimator } from '../gear/gear-estimator';
 import { createNeutralDetector } from '../gear/neutral-detector';
 import type { Downshift } from '../practice/downshift';
@@ -6,19 +5,20 @@ import { createDownshiftDetector } from '../practice/scoring/downshift-detector'
 import { createEngagedGearTracker } from '../rev-match/engaged-gear';
 import { getRevTarget } from '../rev-match/rev-target';
 import type { LiveSample } from '../sampling/live-sample';
+import type { DriveConfig, DriveDisplay } from './drive-display';
 
 /** Applies when the vehicle has no `idleRpm`. */
 const TYPICAL_IDLE_RPM = 850;
 /** Covers the longest trend, 400 ms, at up to 50 samples per second. */
 const HISTORY_LENGTH = 21;
 
-export interface DriveUpdate {
+interface DriveUpdate {
   display: DriveDisplay;
   /** Set on the one sample at which a downshift is scored. */
   downshift: Downshift | null;
 }
 
-export interface DrivePipeline {
+interface DrivePipeline {
   addSample(sample: LiveSample): DriveUpdate;
 }
 

@@ -14,7 +14,7 @@ export interface GForce {
   peakNegG: number;
 }
 
-export interface GMeter {
+interface GMeter {
   addReading(reading: MotionReading, timeMs: number): GForce;
 }
 

@@ -1,6 +1,6 @@
-import { findMatchingGear } from './gear-window';
 import type { LiveSample } from '../sampling/live-sample';
 import type { GearRatio } from '../vehicle/vehicle';
+import { findMatchingGear } from './gear-window';
 
 /** An unbroken run of samples inside one gear's window. */
 export interface GearCandidate {

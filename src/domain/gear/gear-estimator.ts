@@ -1,9 +1,9 @@
+import { getMaxSampleIntervalMs, type LiveSample } from '../sampling/live-sample';
+import type { GearRatio } from '../vehicle/vehicle';
 import { type GearCandidate, updateCandidate } from './gear-candidate';
 import { hasGearEvidence } from './gear-evidence';
 import { MIN_ESTIMATION_SPEED_KMH } from './gear-window';
 import { createRpmRangeDetector } from './rpm-range';
-import { getMaxSampleIntervalMs, type LiveSample } from '../sampling/live-sample';
-import type { GearRatio } from '../vehicle/vehicle';
 
 /** Wheel slip and driveline oscillation take the ratio out of its window for up to this long. */
 const MAX_EXCURSION_MS = 200;
@@ -19,7 +19,7 @@ export interface GearEstimate {
   isCoasting: boolean;
 }
 
-export interface GearEstimator {
+interface GearEstimator {
   /** `history` holds the recent samples, up to and including `sample`. */
   addSample(sample: LiveSample, history: readonly LiveSample[]): GearEstimate;
 }

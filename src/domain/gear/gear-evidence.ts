@@ -1,8 +1,8 @@
+import type { LiveSample } from '../sampling/live-sample';
+import { fitTrend } from '../sampling/trend';
 import type { GearCandidate } from './gear-candidate';
 import { isRatioWithin } from './gear-window';
 import type { RpmRange } from './rpm-range';
-import type { LiveSample } from '../sampling/live-sample';
-import { fitTrend } from '../sampling/trend';
 
 const MIN_SAMPLE_COUNT = 3;
 

@@ -1,10 +1,10 @@
-import { MIN_ESTIMATION_SPEED_KMH } from './gear-window';
 import type { LiveSample } from '../sampling/live-sample';
+import { MIN_ESTIMATION_SPEED_KMH } from './gear-window';
 
 const MIN_MOVING_SPEED_KMH = 1;
 const IDLE_MARGIN = 0.1;
 
-export interface NeutralDetector {
+interface NeutralDetector {
   /** Returns true when "N" is displayed. */
   addSample(sample: LiveSample): boolean;
 }

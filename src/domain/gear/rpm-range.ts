@@ -13,7 +13,7 @@ const MIN_IDLE_MS = 500;
 
 export type RpmRange = 'idle' | 'near-idle' | 'driving';
 
-export interface RpmRangeDetector {
+interface RpmRangeDetector {
   addSample(sample: LiveSample, isInGearWindow: boolean): RpmRange;
 }
 

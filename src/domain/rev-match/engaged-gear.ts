@@ -1,7 +1,7 @@
-import { createEngagementDetector } from './engagement-detector';
 import type { GearEstimate } from '../gear/gear-estimator';
 import { MIN_ESTIMATION_SPEED_KMH } from '../gear/gear-window';
 import type { LiveSample } from '../sampling/live-sample';
+import { createEngagementDetector } from './engagement-detector';
 
 /** No shift takes this long, so afterwards the lever may be anywhere. */
 const MAX_COAST_MS = 5000;
@@ -13,14 +13,14 @@ const MIN_UPSHIFT_MS = 500;
  */
 const TARGET_HOLD_MS = 800;
 
-export interface Engagement {
+interface Engagement {
   /** The last gear in which the clutch was evidently up. */
   engagedGear: number | null;
   /** The gear below `engagedGear`, except just after a downshift, when it has not moved yet. */
   targetGear: number | null;
 }
 
-export interface EngagedGearTracker {
+interface EngagedGearTracker {
   addSample(sample: LiveSample, estimate: GearEstimate): Engagement;
 }
 

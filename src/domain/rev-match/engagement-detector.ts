@@ -12,7 +12,7 @@ const ROUNDING_SLIP_KMH = 1;
 /** Tyres slip and speed signals lag. Revs held with the clutch down slip by the whole change. */
 const MAX_SLIP_SHARE = 1 / 3;
 
-export interface EngagementDetector {
+interface EngagementDetector {
   /** Returns the time since which the clutch has evidently been up in this gear, or null. */
   addCandidate(candidate: GearCandidate): number | null;
 }

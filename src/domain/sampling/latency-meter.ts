@@ -3,7 +3,7 @@ import type { LiveSample } from './live-sample';
 /** A figure that changes more often than this cannot be read. */
 const UPDATE_INTERVAL_MS = 1000;
 
-export interface LatencyMeter {
+interface LatencyMeter {
   /** Returns the latency to display: the mean of the last complete second, in whole ms. */
   addSample(sample: LiveSample): number;
 }

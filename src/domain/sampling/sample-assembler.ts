@@ -4,7 +4,7 @@ import { createSpeedTracker } from './speed-tracker';
 /** An older speed is stale: round-robin at the 1 s request timeout would have refreshed it. */
 const MAX_SPEED_AGE_MS = 2000;
 
-export interface SampleAssembler {
+interface SampleAssembler {
   /** Returns a sample for each RPM reading, given a recent speed and any throttle value. */
   addReading(reading: ObdReading): LiveSample | null;
 }

@@ -11,7 +11,7 @@ interface SpeedReading {
   speedKmh: number;
 }
 
-export interface SpeedTracker {
+interface SpeedTracker {
   addReading(reading: SpeedReading): void;
   /** Returns the speed at `t`, which is at or shortly after the last reading; null before any. */
   getSpeedKmh(t: number): number | null;

@@ -1,6 +1,6 @@
 import type { LiveSample } from './live-sample';
 
-export interface Trend {
+interface Trend {
   /** The line's value at the last sample. */
   value: number;
   slopePerS: number;

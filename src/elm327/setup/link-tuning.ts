@@ -22,8 +22,9 @@ export async function tuneCanLink(client: Elm327Client, throttlePid: Pid): Promi
 
   const tunings: Tuning[] = [];
   for (const tuning of candidates) {
-    if (await applyTunings(client, [tuning], [RPM_PID, SPEED_PID, throttlePid]))
+    if (await applyTunings(client, [tuning], [RPM_PID, SPEED_PID, throttlePid])) {
       tunings.push(tuning);
+    }
   }
   return tunings;
 }

@@ -86,8 +86,9 @@ function finishHold(state: GuidedState, gear: number): GuidedState {
   if (rpmPerKmh === null) return { ...state, holdWindow: [], notice: { kind: 'scattered' } };
   const learned = { gear, rpmPerKmh };
   const conflict = findOrderConflict(state.ratios, learned);
-  if (!conflict)
+  if (!conflict) {
     return startNextGear({ ...state, ratios: setRatio(state.ratios, learned) }, learned);
+  }
   const notice = { kind: 'out-of-order', gear, conflictingGear: conflict.gear } as const;
   return { ...state, holdWindow: [], notice };
 }

@@ -61,8 +61,9 @@ export function createRatioMeter(): RatioMeter {
     varianceSum += weight * accelerationDeviation * (acceleration - cluster.meanAcceleration);
     covarianceSum += weight * accelerationDeviation * (logRatio - cluster.meanLogRatio);
 
-    for (const each of clusters)
+    for (const each of clusters) {
       each.rpmPerKmh = removeLag(each.meanLogRatio, each.meanAcceleration);
+    }
     return cluster;
   }
 
