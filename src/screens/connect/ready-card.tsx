@@ -12,6 +12,7 @@ import { Notice } from '../../ui/layout/notice';
 import { Statistic } from '../../ui/layout/statistic';
 import { SPACING } from '../../ui/tokens';
 import { LiveReadings } from './live-readings';
+import { useSampleRate } from './use-sample-rate';
 
 const LATENCY_WARNING_MS = 150;
 /** A blip lasts 130–500 ms. At the first rate it always spans a reading; below the second, seldom two. */
@@ -25,7 +26,7 @@ interface ReadyCardProps {
 
 export function ReadyCard({ adapterName, link }: ReadyCardProps): ReactElement {
   const latencyMs = Math.round(link.latencyMs);
-  const readingsPerSecond = Math.max(1, Math.round(link.rpmReadingsPerSecond));
+  const readingsPerSecond = Math.max(1, Math.round(useSampleRate() ?? link.rpmReadingsPerSecond));
   const isSlow = latencyMs > LATENCY_WARNING_MS;
 
   return (

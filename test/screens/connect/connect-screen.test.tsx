@@ -63,6 +63,15 @@ test.each([
   expect(screen.getByText(expectedText)).toBeVisible();
 });
 
+test('the displayed rate follows the samples that arrive', async () => {
+  const { simulation } = await connectToAdapter();
+
+  simulation.adapter.responseDelayMs = 97;
+  await advanceTime(6000);
+
+  expect(screen.getByLabelText('Rev readings: 10 per second')).toBeVisible();
+});
+
 test('a round trip above 150 ms shows a warning', async () => {
   await connectToAdapter({ responseDelayMs: 190 }, 20_000);
 
