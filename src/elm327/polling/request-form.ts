@@ -12,7 +12,7 @@ export interface RequestForm {
   throttleRequest: PidRequest | null;
 }
 
-/** The specification's commands: one PID in each request, and no count suffix. */
+/** What every adapter understands: one PID in each request, and no count suffix. */
 export function createPlainForm(throttlePid: Pid): RequestForm {
   return createSinglePidForm(throttlePid, { hasCountSuffix: false });
 }

@@ -75,7 +75,7 @@ async function configureLink(
   return { protocol, tunings, ...(await rankForms(client, protocol, throttlePid)) };
 }
 
-/** Sends the specification's six commands. */
+/** Sends the six basic init commands. */
 export async function sendInitSequence(client: Elm327Client): Promise<void> {
   await resetAdapter(client, FIRST_RESET);
   await client.sendCommand('ATSP0');

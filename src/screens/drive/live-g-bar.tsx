@@ -4,6 +4,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { subscribe } from 'valtio/vanilla';
 
 import { roundToStep } from '../../domain/format/format-number';
+import type { GForce } from '../../domain/g-force/g-meter';
 import type { DriveSource } from '../../state/drive/drive-source';
 import { useActiveEffect } from '../../state/use-active-effect';
 import { useSelector } from '../../state/use-selector';
@@ -26,15 +27,9 @@ export function LiveGBar({
   isVertical,
 }: LiveGBarProps): ReactElement {
   const verticalLength = useWindowDimensions().height * VERTICAL_LENGTH_SHARE;
-  const gForce = useSharedValue({ accelG: 0, peakPosG: 0, peakNegG: 0 });
+  const gForce = useSharedValue(copyGForce(state));
   useActiveEffect(startGMeter);
-  useEffect(
-    () =>
-      subscribe(state, () =>
-        gForce.set({ accelG: state.accelG, peakPosG: state.peakPosG, peakNegG: state.peakNegG }),
-      ),
-    [gForce, state],
-  );
+  useEffect(() => subscribe(state, () => gForce.set(copyGForce(state))), [gForce, state]);
 
   if (isVertical) {
     return (
@@ -59,6 +54,10 @@ export function LiveGBar({
       </View>
     </View>
   );
+}
+
+function copyGForce({ accelG, peakPosG, peakNegG }: GForce): GForce {
+  return { accelG, peakPosG, peakNegG };
 }
 
 function EndLabel({ text }: { text: string }): ReactElement {

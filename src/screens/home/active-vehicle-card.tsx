@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getMatchedPct, type PracticeDrive } from '../../domain/practice/review/practice-drive';
 import { getGearRatios, type Vehicle } from '../../domain/vehicle/vehicle';
@@ -12,12 +12,13 @@ import { Icon } from '../../ui/icon';
 import { Card } from '../../ui/layout/card';
 import { Divider } from '../../ui/layout/list-group';
 import { Statistic } from '../../ui/layout/statistic';
-import { useIsCompact } from '../../ui/layout/use-is-compact';
 import { HPattern } from '../../ui/motifs/h-pattern';
 import { SPACING } from '../../ui/tokens';
 import { TrendBars } from '../shared/trend-bars';
 import { describeVehicle } from '../shared/vehicle-text';
 
+const MIN_DISC_SIZE = 36;
+const DISC_HEIGHT_SHARE = 0.06;
 const MAX_DISPLAY_NAME_LENGTH = 18;
 
 interface ActiveVehicleCardProps {
@@ -27,7 +28,7 @@ interface ActiveVehicleCardProps {
 }
 
 export function ActiveVehicleCard({ vehicle, trend }: ActiveVehicleCardProps): ReactElement {
-  const discSize = useIsCompact() ? 36 : 50;
+  const discSize = Math.max(MIN_DISC_SIZE, useWindowDimensions().height * DISC_HEIGHT_SHARE);
   const knownGears = getGearRatios(vehicle).map(({ gear }) => gear);
   const lastDrive = trend.at(-1);
 

@@ -18,6 +18,7 @@ import { COLOURS, GEAR_COLOUR_VALUES, RADII, SPACING } from '../../ui/tokens';
 import { useUpdateSettings } from './use-update-settings';
 
 const PREVIEW = { gear: 3, rpm: 5000, speedKmh: 97 };
+const PREVIEW_MARGIN_RPM = 500;
 /** In a narrower window, "14-segment" does not fit a quarter of the row. */
 const MIN_FOUR_COLUMN_WIDTH = 360;
 
@@ -33,8 +34,11 @@ export function AppearanceSettings(): ReactElement {
   const updateSettings = useUpdateSettings();
   const { width, fontScale } = useWindowDimensions();
   const flexBasis = width / fontScale >= MIN_FOUR_COLUMN_WIDTH ? '20%' : '40%';
-  // Kept below full scale, where the preview would flash without end.
-  const previewRpm = Math.min(PREVIEW.rpm, settings.ledFullRpm - 500);
+  // Kept inside the LED range, so that the preview is neither dark nor flashing.
+  const previewRpm = Math.min(
+    Math.max(PREVIEW.rpm, settings.ledStartRpm + PREVIEW_MARGIN_RPM),
+    settings.ledFullRpm - PREVIEW_MARGIN_RPM,
+  );
 
   return (
     <>

@@ -87,7 +87,7 @@ export function TraceChart({ shift, trace, height }: TraceChartProps): ReactElem
               <Text {...CHART_LABEL} x={0} y={scaleRpm(rpm) + 4}>{`${rpm / 1000}k`}</Text>
             </G>
           ))}
-          {scaleSeconds.ticks(4).map((seconds) => (
+          {scaleSeconds.ticks(3).map((seconds) => (
             <Text
               key={seconds}
               {...CHART_LABEL}
