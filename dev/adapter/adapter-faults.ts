@@ -27,7 +27,7 @@ export const INTERMITTENT_FAULTS = {
 
 /** Lasting traits of an adapter or a vehicle. */
 export const TRAIT_FAULTS = {
-  specificationOnly: 'Answers ? to all but the six init commands, 010C, 010D and 0111',
+  basicCommandsOnly: 'Answers ? to all but the six init commands, 010C, 010D and 0111',
   pairingDialog: 'Drops input for 20 s after the first subscription',
   nulPaddedName: 'The advertised name ends in NUL bytes',
   resetOnConnect: 'Resets when BLE connects and drops input meanwhile',

@@ -61,9 +61,16 @@ test('unlocked', async ({ preview }) => {
   await driveAt(preview, 78, 4900, 'Revs too high');
   await preview.saveScreenshot('drive-clutch-in');
   await driveAt(preview, 49, 6615, 'Gear 1');
-  await preview.saveScreenshot('drive-no-lower-gear-leds-flashing');
-  await preview.advanceTime(100);
-  await preview.saveScreenshot('drive-no-lower-gear-leds-flashing-next-phase');
+  const ledBar = preview.locate(/^Shift lights/);
+  for (const [phase, opacity] of [
+    ['lit', '1'],
+    ['dark', '0.15'],
+  ]) {
+    const hasOpacity = async () => (await ledBar.evaluate((bar) => bar.style.opacity)) === opacity;
+    while (await hasOpacity()) await preview.advanceTime(20);
+    while (!(await hasOpacity())) await preview.advanceTime(20);
+    await preview.saveScreenshot(`drive-no-lower-gear-leds-flashing-${phase}`);
+  }
   await preview.pressButton('Show controls');
   await preview.saveScreenshot('drive-unlocked-overlay', 'landscape');
 });

@@ -36,6 +36,7 @@ test('locked while moving', async ({ preview }) => {
   await preview.open({ url: '/connect', simulation: { car: { behaviour: 'fixed' } } });
   await preview.pressButton('OBDLink CX');
   await preview.advanceUntilVisible('60 km/h', 2000);
+  await preview.saveScreenshot('connect-ready-moving');
   await preview.pressButton('Done');
   await preview.pressButton('Settings');
   await expect(preview.locate('Stop the car to open Settings')).toBeVisible();

@@ -13,7 +13,7 @@ import {
 const STALL_MS = 1300;
 const FLOOD_TEXT = '7E8 03 41 05 82\r'.repeat(512);
 const MODULE_STATUS_LINE = '+CONNECTING<<00:00:00:00:00:00\r\n';
-const SPECIFICATION_COMMAND_PATTERN = /^(AT(Z|E0|L0|S0|H0|SP0)|01(0C|0D|11))$/;
+const BASIC_COMMAND_PATTERN = /^(AT(Z|E0|L0|S0|H0|SP0)|01(0C|0D|11))$/;
 
 /**
  * An ELM327 at byte level. As on the chip, a byte that arrives during an OBD request is consumed
@@ -50,7 +50,7 @@ export function createElm327Simulator(
 
   function* runCommand(command: string): CommandSteps<ResponseLines> {
     activity = 'at-command';
-    if (settings.faults.specificationOnly && !SPECIFICATION_COMMAND_PATTERN.test(command)) {
+    if (settings.faults.basicCommandsOnly && !BASIC_COMMAND_PATTERN.test(command)) {
       yield AT_COMMAND_MS;
       return ['?'];
     }

@@ -109,7 +109,7 @@ test('the count suffix counts frames', () => {
 test.each([
   ['silent', '010C', ''],
   ['ignitionOff', '010C', '7F0122\r\r>'],
-  ['specificationOnly', 'ATDPN', '?\r\r>'],
+  ['basicCommandsOnly', 'ATDPN', '?\r\r>'],
   ['firstResetUnanswered', 'ATZ', ''],
   ['okBeforeBanner', 'ATZ', 'OKELM327 v2.3\r\n\r\n>'],
   ['questionMarkBeforeBanner', 'ATZ', '?\r\nELM327 v2.3\r\n\r\n>'],

@@ -23,7 +23,7 @@ function runMonitor(...options) {
   return runCommand('monitor', '--rpm-per-kmh', '135,79.2,51.3', '--idle-rpm', '800', ...options);
 }
 
-test("an emulator that knows only the specification's requests gives the gear", async () => {
+test('an emulator that knows only plain requests gives the gear', async () => {
   const { server, port } = await startEmulator();
   const { exitCode, records } = await runMonitor('--port', port, '--duration-s', '4');
   server.close();

@@ -82,7 +82,7 @@ test('a reconnection reuses the protocol, the settings and the request form', as
 
 test.each([
   ['tryProtocolRejected', ['ATTP6', 'ATSP6']],
-  ['specificationOnly', ['ATSP0']],
+  ['basicCommandsOnly', ['ATSP0']],
 ])('with %s, a reconnection selects the protocol by %j', async (fault, expectedCommands) => {
   const harness = await openConnection({ faults: { [fault]: true } });
   await harness.runFault('linkDropped', 1000);
@@ -106,9 +106,9 @@ test.each(['lowVoltageResets', 'fatalCanErrors', 'unexpectedBanners'])(
   },
 );
 
-test("if no known form works any more, a reconnection falls back to the specification's", async () => {
+test('if no known form works any more, a reconnection falls back to the plain form', async () => {
   const harness = await openConnection();
-  harness.settings.faults.specificationOnly = true;
+  harness.settings.faults.basicCommandsOnly = true;
   await harness.runFault('linkDropped', 1000);
   await jest.advanceTimersByTimeAsync(35_000);
 

@@ -22,7 +22,7 @@ test.each([
   [{ threePidsUnanswered: true }, ['010C0D1', '01491']],
   [{ multiPidRejected: true }, ['010C1', '010D1', '01491']],
   [{ multiPidFirstOnly: true }, ['010C1', '010D1', '01491']],
-  [{ specificationOnly: true }, ['010C', '010D', '0111']],
+  [{ basicCommandsOnly: true }, ['010C', '010D', '0111']],
 ])('with faults %j, polling settles on %j', async (faults, expectedCommands) => {
   const harness = await openConnection({ faults });
   await jest.advanceTimersByTimeAsync(20_000);

@@ -3,7 +3,7 @@ import { installFakeTimers, openConnection, startConnection } from '../connectio
 
 installFakeTimers();
 
-test("a connection starts with the specification's init sequence", async () => {
+test('a connection starts with the basic init sequence', async () => {
   const { commands } = await openConnection();
 
   expect(commands.slice(0, 6)).toEqual(['ATZ', 'ATE0', 'ATL0', 'ATS0', 'ATH0', 'ATSP0']);
