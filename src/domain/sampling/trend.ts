@@ -18,9 +18,8 @@ export function fitTrend(
   const last = samples[samples.length - 1];
   if (!last) throw new RangeError(`Cannot fit a trend to 0 samples: signal=${signal}`);
 
-  const points = samples.filter(
-    (sample, index) => last.t - sample.t <= windowMs || index === samples.length - 2,
-  );
+  const windowStart = samples.findLastIndex((sample) => last.t - sample.t > windowMs) + 1;
+  const points = samples.slice(Math.min(windowStart - samples.length, -2));
   const sums = { x: 0, y: 0, xx: 0, xy: 0 };
   for (const point of points) {
     const x = (point.t - last.t) / 1000;

@@ -27,10 +27,13 @@ export function countCanFrames(byteCount: number): number {
 
 /** Returns the intact messages among lines from `splitResponseLines`, and skips all other text. */
 export function parseObdMessages(lines: readonly string[]): ObdMessage[] {
-  return [
-    ...parseMultiFrameMessages(lines.filter((line) => MULTI_FRAME_LINE_PATTERN.test(line))),
-    ...lines.flatMap((line) => parseSingleFrameMessage(line) ?? []),
-  ];
+  const multiFrameLines = lines.filter((line) => MULTI_FRAME_LINE_PATTERN.test(line));
+  const messages = parseMultiFrameMessages(multiFrameLines);
+  for (const line of lines) {
+    const message = multiFrameLines.includes(line) ? null : parseSingleFrameMessage(line);
+    if (message) messages.push(message);
+  }
+  return messages;
 }
 
 function parseSingleFrameMessage(line: string): ObdMessage | null {
