@@ -12,6 +12,8 @@ import { createFakePaymentGateway, type FakePaymentGateway } from './fake-paymen
 
 interface DevServerOptions extends Pick<ServerDependencies, 'databaseUrl' | 'logger'> {
   environment: Record<string, string | undefined>;
+  /** Instances that share a database must share the gateway too, as real ones share Stripe. */
+  gateway?: FakePaymentGateway;
 }
 
 interface DevServer {
@@ -28,7 +30,8 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     format: 'jwk',
     key: { kty: 'OKP', crv: 'Ed25519', x: devKeyPair.publicKey, d: devKeyPair.privateKey },
   });
-  const gateway = createFakePaymentGateway((id) => app.listeningOrigin + getCheckoutPath(id));
+  const gateway =
+    options.gateway ?? createFakePaymentGateway((id) => app.listeningOrigin + getCheckoutPath(id));
 
   const app = await createServer({ config, databaseUrl, gateway, signingKey, logger });
   // The browser preview has another origin. A phone needs no CORS.

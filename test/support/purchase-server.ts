@@ -5,10 +5,11 @@ import { runWithClient } from '../../server/database/database';
 export const RESTORE_CODE = '0123456789ABCDEFGHJK';
 
 /** Starts a server with the fake gateway on a free port, and wraps its API. */
-async function startTestServer(databaseUrl, environment) {
+async function startTestServer(databaseUrl, environment, gateway) {
   const logLines = [];
   const server = await startDevServer({
     databaseUrl,
+    gateway,
     environment: { PORT: '0', ...environment },
     logger: { level: 'trace', stream: { write: (line) => logLines.push(line) } },
   });
@@ -59,7 +60,7 @@ export function setUpPurchaseServers() {
     runQuery,
     getDatabase: () => database,
     async startServer(environment = {}) {
-      servers.push(await startTestServer(database.url, environment));
+      servers.push(await startTestServer(database.url, environment, servers[0]?.gateway));
       return servers.at(-1);
     },
   };
