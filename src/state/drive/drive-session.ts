@@ -57,10 +57,19 @@ export function createDriveSession(
   const latencyMeter = createLatencyMeter();
   let pipeline = createDrivePipeline(config);
   let staleTimer: ReturnType<typeof setTimeout> | undefined;
+  let staleAtMs = 0;
 
   function clearLiveValues(): void {
     clearTimeout(staleTimer);
+    staleTimer = undefined;
     Object.assign(state, EMPTY_LIVE_VALUES);
+  }
+
+  /** A sample only moves `staleAtMs`, which is cheaper than restarting the timer. */
+  function clearIfStale(): void {
+    const remainingMs = staleAtMs - performance.now();
+    if (remainingMs >= 1) staleTimer = setTimeout(clearIfStale, remainingMs);
+    else clearLiveValues();
   }
 
   function resetSession(): void {
@@ -72,13 +81,16 @@ export function createDriveSession(
     state,
     addSample(sample) {
       const { display, downshift } = pipeline.addSample(sample);
-      Object.assign(state, display, {
-        rpm: sample.rpm,
-        speedKmh: sample.reportedSpeedKmh,
-        latencyMs: latencyMeter.addSample(sample),
-      });
-      clearTimeout(staleTimer);
-      staleTimer = setTimeout(clearLiveValues, getMaxSampleIntervalMs(sample) + STALE_MARGIN_MS);
+      state.gear = display.gear;
+      state.isNeutral = display.isNeutral;
+      state.revTargetGear = display.revTargetGear;
+      state.revTargetRpm = display.revTargetRpm;
+      state.revDelta = display.revDelta;
+      state.rpm = sample.rpm;
+      state.speedKmh = sample.reportedSpeedKmh;
+      state.latencyMs = latencyMeter.addSample(sample);
+      staleAtMs = performance.now() + getMaxSampleIntervalMs(sample) + STALE_MARGIN_MS;
+      if (staleTimer === undefined) clearIfStale();
       if (downshift) onDownshift(downshift);
     },
     setConnection(connection) {
