@@ -31,6 +31,8 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // A worker's heap grows with each screen test file, past 2 GB unless the worker is restarted.
+  workerIdleMemoryLimit: '700MB',
   projects: [
     {
       displayName: 'node',
